@@ -1,0 +1,5 @@
+import type { RouteTable } from "../routeTable";
+
+export type NoteParams = Record<never, undefined>;
+
+export const noteRoutes: RouteTable<NoteParams> = {};

@@ -1,0 +1,5 @@
+import type { RouteTable } from "../routeTable";
+
+export type RecognitionParams = Record<never, undefined>;
+
+export const recognitionRoutes: RouteTable<RecognitionParams> = {};

@@ -1,0 +1,36 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import { openStored } from "../services/storage/bytes";
+import { extensionOf, safeFileName } from "../services/storage/fileNames";
+import type { OutgoingFile } from "../services/storage/outgoing";
+import { deleteIfPresent, fileStore, storedFile } from "./fileStore";
+
+export async function shareFile(file: OutgoingFile) {
+  await shareAsync((await namedCopy(file)).uri, { mimeType: file.mime, dialogTitle: file.name });
+}
+
+/** Other apps should see the user's name for a file, not its id. They may read the copy after the sheet has closed. */
+export async function namedCopy(file: OutgoingFile) {
+  clearSharedCopies();
+  sharedFolder().create({ intermediates: true });
+  const copy = new File(
+    sharedFolder(),
+    safeFileName(file.name, "path" in file ? extensionOf(file.path) : file.extension)
+  );
+  if ("path" in file) {
+    await openStored(fileStore, file.path);
+    await storedFile(file.path).copy(copy);
+  } else {
+    copy.write(file.bytes);
+  }
+  return copy;
+}
+
+export function clearSharedCopies() {
+  deleteIfPresent(sharedFolder());
+}
+
+function sharedFolder() {
+  return new Directory(Paths.cache, "shared");
+}

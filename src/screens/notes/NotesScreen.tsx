@@ -1,0 +1,5 @@
+import { Page } from "../../components/Page";
+
+export function NotesScreen() {
+  return <Page title="Notes" />;
+}

@@ -1,0 +1,40 @@
+import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+import { folders, storedFiles } from "./files";
+
+export const noteCategories = sqliteTable("note_categories", {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  color: text().notNull()
+});
+
+export const notes = sqliteTable(
+  "notes",
+  {
+    id: text().primaryKey(),
+    type: text({ enum: ["text", "voice", "location"] }).notNull(),
+    title: text().notNull(),
+    body: text().notNull(),
+    color: text().notNull(),
+    folderId: text().references(() => folders.id, { onDelete: "set null" }),
+    categoryId: text().references(() => noteCategories.id, { onDelete: "set null" }),
+    pinned: integer({ mode: "boolean" }).notNull(),
+    /** Wall-clock time, "YYYY-MM-DDTHH:MM". */
+    reminderAt: text(),
+    audioFileId: text().references(() => storedFiles.id, { onDelete: "set null" }),
+    lat: real(),
+    lng: real(),
+    accuracyM: real(),
+    placeLabel: text(),
+    searchText: text().notNull(),
+    createdAt: integer().notNull(),
+    updatedAt: integer().notNull()
+  },
+  (table) => [
+    index("notes_by_recency").on(table.pinned, table.updatedAt),
+    index("notes_by_reminder").on(table.reminderAt),
+    index("notes_by_recording").on(table.audioFileId)
+  ]
+);
+
+export type Note = typeof notes.$inferSelect;

@@ -1,0 +1,6 @@
+export type ReminderPermission = "granted" | "denied" | "unasked";
+
+export type ReminderScheduler = {
+  permission(): Promise<ReminderPermission>;
+  requestPermission(): Promise<ReminderPermission>;
+};
