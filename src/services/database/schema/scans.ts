@@ -26,3 +26,4 @@ export const scanPages = sqliteTable(
 );
 
 export type ScanPage = typeof scanPages.$inferSelect;
+export type DocType = NonNullable<typeof storedFiles.$inferSelect.docType>;
