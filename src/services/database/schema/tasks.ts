@@ -32,9 +32,12 @@ export const tasks = sqliteTable(
     repeatRule: text(),
     repeatFrom: text({ enum: ["due", "completion"] }).notNull(),
     repeatStart: text(),
+    /** When this occurrence of a repeat was due before it was moved. The series carries on from there. */
+    movedFrom: text({ mode: "json" }).$type<{ dueDate: string; dueTime: string | null }>(),
     status: text({ enum: ["open", "done"] }).notNull(),
     parentId: text().references((): AnySQLiteColumn => tasks.id, { onDelete: "cascade" }),
     listId: text().references(() => taskLists.id, { onDelete: "set null" }),
+    /** The dragged order. No two tasks share one. */
     position: real().notNull(),
     /** Identifies the row of an imported file, so that importing it again adds nothing. */
     importKey: text(),
@@ -46,7 +49,17 @@ export const tasks = sqliteTable(
   (table) => [
     index("tasks_by_parent").on(table.parentId),
     index("tasks_by_list").on(table.listId),
-    index("tasks_by_deadline").on(table.status, table.deletedAt, table.dueDate),
+    index("tasks_by_position").on(table.position),
+    // These two hold all that the sections filter and sort by, so only the rows shown are read from the table.
+    index("tasks_open")
+      .on(table.dueDate, table.dueTime, table.priority, table.position, table.parentId, table.listId)
+      .where(sql`status = 'open' and deleted_at is null`),
+    index("tasks_done")
+      .on(table.completedAt, table.dueDate, table.priority, table.parentId, table.listId)
+      .where(sql`status = 'done' and deleted_at is null`),
+    index("tasks_deleted")
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null`),
     index("tasks_with_reminders")
       .on(table.dueDate)
       .where(sql`reminder = 1 and status = 'open' and deleted_at is null`)
@@ -81,3 +94,5 @@ export const taskAttachments = sqliteTable(
 );
 
 export type Task = typeof tasks.$inferSelect;
+export type TaskList = typeof taskLists.$inferSelect;
+export type Tag = typeof tags.$inferSelect;
