@@ -1,0 +1,3 @@
+export function ScanTextPanel(_props: { fileId: string }) {
+  return null;
+}
