@@ -22,13 +22,21 @@ export const storedFiles = sqliteTable(
     uri: text().notNull(),
     thumbnailUri: text(),
     sizeBytes: integer().notNull(),
+    /** What is kept on disk besides the file itself: a thumbnail, a scan's pages and photos. */
+    extraBytes: integer().notNull().default(0),
     pageCount: integer(),
+    /** A recording's length, which a browser's recorder leaves out of the file. */
+    durationMs: integer(),
     docType: text({ enum: ["receipt", "document", "idCard", "note"] }),
     folderId: text().references(() => folders.id, { onDelete: "set null" }),
     searchText: text().notNull(),
     createdAt: integer().notNull()
   },
-  (table) => [index("stored_files_by_folder").on(table.folderId, table.createdAt)]
+  (table) => [
+    index("stored_files_by_folder").on(table.folderId, table.createdAt),
+    index("stored_files_by_recency").on(table.createdAt, table.searchText),
+    index("stored_files_by_size").on(table.sizeBytes, table.extraBytes)
+  ]
 );
 
 export type Folder = typeof folders.$inferSelect;

@@ -14,7 +14,6 @@ export const notes = sqliteTable(
     id: text().primaryKey(),
     type: text({ enum: ["text", "voice", "location"] }).notNull(),
     title: text().notNull(),
-    body: text().notNull(),
     color: text().notNull(),
     folderId: text().references(() => folders.id, { onDelete: "set null" }),
     categoryId: text().references(() => noteCategories.id, { onDelete: "set null" }),
@@ -26,15 +25,23 @@ export const notes = sqliteTable(
     lng: real(),
     accuracyM: real(),
     placeLabel: text(),
-    searchText: text().notNull(),
     createdAt: integer().notNull(),
-    updatedAt: integer().notNull()
+    updatedAt: integer().notNull(),
+    foldedTitle: text().notNull().default(""),
+    /** Each distinct word of the title, place and body, folded. */
+    searchText: text().notNull(),
+    // Last, so that reading any other column never walks the pages of a long body.
+    body: text().notNull()
   },
   (table) => [
-    index("notes_by_recency").on(table.pinned, table.updatedAt),
+    index("notes_by_recency").on(table.pinned, table.updatedAt, table.foldedTitle),
+    index("notes_by_folder").on(table.folderId, table.pinned, table.updatedAt),
+    index("notes_by_category").on(table.categoryId, table.pinned, table.updatedAt),
+    index("notes_by_change").on(table.updatedAt),
     index("notes_by_reminder").on(table.reminderAt),
     index("notes_by_recording").on(table.audioFileId)
   ]
 );
 
 export type Note = typeof notes.$inferSelect;
+export type NoteCategory = typeof noteCategories.$inferSelect;
