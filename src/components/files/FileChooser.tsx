@@ -3,12 +3,14 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { useFileImport } from "../../hooks/files/useFileImport";
+import { useScanRequest } from "../../hooks/scanner/useScanRequest";
 import { useToday } from "../../hooks/useClock";
 import { useCore } from "../../hooks/useCore";
 import { useQuery } from "../../hooks/useQuery";
 import type { StoredFile } from "../../services/database/schema";
 import { fileCaption } from "../../services/files/fileLabels";
-import { filesNamed, getFile } from "../../services/files/fileQueries";
+import { findFiles, getFile } from "../../services/files/fileQueries";
+import { space } from "../../theme/metrics";
 import { Button } from "../Button";
 import { SearchField } from "../Field";
 import { Inline } from "../Layout";
@@ -31,11 +33,12 @@ const FILES_AT_A_TIME = 12;
 /** Picks a stored file, imports one or scans one. Choosing closes it. */
 export function FileChooser({ title, docType, onChoose, onClose }: Props) {
   const core = useCore();
+  const scan = useScanRequest();
   const today = useToday();
   const { importing, pickAndImport } = useFileImport();
   const [query, setQuery] = useState("");
   const [limit, setLimit] = useState(FILES_AT_A_TIME);
-  const found = useQuery(filesNamed, query, limit + 1);
+  const found = useQuery(findFiles, query, limit + 1);
 
   function choose(file: StoredFile) {
     onClose();
@@ -52,6 +55,13 @@ export function FileChooser({ title, docType, onChoose, onClose }: Props) {
   return (
     <Sheet title={title} onClose={onClose}>
       <Inline wrap>
+        <Button
+          label="Scan"
+          icon="scan-outline"
+          variant="secondary"
+          onPress={async () => chooseNew(await scan({ docType }))}
+          style={styles.source}
+        />
         <Button
           label="Import a file"
           icon="download-outline"
@@ -79,7 +89,7 @@ export function FileChooser({ title, docType, onChoose, onClose }: Props) {
             )}
             {files.length === 0 && (
               <Text variant="small" tone="muted" style={styles.none}>
-                {query ? "No file has that in its name." : "No files yet. Scan or import one."}
+                {query ? "Nothing found." : "No files yet. Scan or import one."}
               </Text>
             )}
           </>
@@ -89,4 +99,4 @@ export function FileChooser({ title, docType, onChoose, onClose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ source: { flexGrow: 1 }, none: { padding: 16, textAlign: "center" } });
+const styles = StyleSheet.create({ source: { flexGrow: 1 }, none: { padding: space.lg, textAlign: "center" } });

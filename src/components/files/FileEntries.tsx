@@ -59,9 +59,9 @@ export function FileTile({ entry: { file, matchedLine }, today }: { entry: FileE
   );
 }
 
-function useOpenFile({ id }: StoredFile) {
+function useOpenFile({ id, kind }: StoredFile) {
   const navigation = useNavigation();
-  return () => navigation.navigate("File", { id });
+  return () => navigation.navigate(kind === "scan" ? "Scan" : "File", { id });
 }
 
 const styles = StyleSheet.create({

@@ -5,13 +5,14 @@ import { deleteFile, renameFile } from "../../services/files/fileChanges";
 import { linksTo } from "../../services/files/fileLinks";
 import type { OutgoingFile } from "../../services/storage/outgoing";
 import { askForText, confirmDelete } from "../feedback";
+import { shareScan } from "../scanner/shareScan";
 
 export function outgoing({ name, mime, uri }: StoredFile): OutgoingFile {
   return { name, mime, path: uri };
 }
 
 export function shareStoredFile(core: Core, file: StoredFile) {
-  return shareFile(outgoing(file));
+  return file.kind === "scan" ? shareScan(core, file) : shareFile(outgoing(file));
 }
 
 export function askToRenameFile(core: Core, file: StoredFile) {

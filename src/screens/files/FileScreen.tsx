@@ -1,3 +1,5 @@
+import { useEffect } from "react";
+
 import { EmptyState } from "../../components/EmptyState";
 import { FileMenuButton } from "../../components/files/FileMenuButton";
 import { FilePreview } from "../../components/files/FilePreview";
@@ -15,7 +17,13 @@ export function FileScreen({ navigation, route }: ScreenProps<"File">) {
   const today = useToday();
   const query = useQuery(getFile, route.params?.id ?? "");
   const file = query.data;
+  const scanId = file?.kind === "scan" ? file.id : null;
 
+  useEffect(() => {
+    if (scanId) navigation.replace("Scan", { id: scanId });
+  }, [navigation, scanId]);
+
+  if (scanId) return null;
   return (
     <Page
       title={file?.name ?? "File"}

@@ -102,6 +102,11 @@ export function FilesScreen({ navigation, route }: ScreenProps<"Files">) {
           title={`Add to ${folder?.name ?? "Files"}`}
           onClose={() => setAdding(false)}
           items={[
+            {
+              label: "Scan a document",
+              icon: "scan-outline",
+              onPress: () => navigation.navigate("Scanner", folderId ? { folderId } : undefined)
+            },
             { label: "Import files", icon: "download-outline", onPress: importHere },
             {
               label: "New folder",

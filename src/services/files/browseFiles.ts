@@ -4,8 +4,9 @@ import type { Core } from "../core";
 import { isAmong } from "../database/bulk";
 import { storedFiles, type StoredFile } from "../database/schema";
 import { listFolders, type TreeFolder } from "../folders/folderTree";
+import { searchScanText } from "../recognition/search";
 import { foldText, searchWords } from "../text";
-import { filesIn, filesNamed } from "./fileQueries";
+import { filesIn, findFiles } from "./fileQueries";
 
 export type FolderEntry = { type: "folder"; id: string; folder: TreeFolder; itemCount: number };
 
@@ -32,7 +33,10 @@ export async function browseFiles(core: Core, { folderId, query }: FilesFilter, 
 }
 
 async function searchFiles(core: Core, query: string, limit: number) {
-  return (await filesNamed(core, query, limit)).map(entryOf);
+  const files = await findFiles(core, query, limit);
+  const scanIds = files.filter(({ kind }) => kind === "scan").map(({ id }) => id);
+  const matches = await core.db.read((sql) => searchScanText(sql, query, scanIds));
+  return files.map((file) => ({ ...entryOf(file), matchedLine: matches.get(file.id)?.line }));
 }
 
 function entryOf(file: StoredFile): FileEntry {

@@ -1,7 +1,8 @@
-import { count, desc, eq, isNull, sql as fragment } from "drizzle-orm";
+import { count, desc, eq, isNull, or, sql as fragment } from "drizzle-orm";
 
 import type { Core } from "../core";
 import { storedFiles } from "../database/schema";
+import { scanTextHolds } from "../recognition/search";
 import { containsWords } from "../text";
 
 export async function getFile(core: Core, id: string) {
@@ -16,11 +17,16 @@ export function filesIn(core: Core, folderId: string | null, limit: number) {
   );
 }
 
-/** Newest first, from every folder. An empty query finds them all. */
-export function filesNamed(core: Core, query: string, limit: number) {
+/** By name or by a scan's text, newest first, from every folder. An empty query finds them all. */
+export function findFiles(core: Core, query: string, limit: number) {
   const named = containsWords(storedFiles.searchText, query);
   return core.db.read((sql) =>
-    sql.select().from(storedFiles).where(named).orderBy(desc(storedFiles.createdAt)).limit(limit)
+    sql
+      .select()
+      .from(storedFiles)
+      .where(named && or(named, scanTextHolds(sql, query)))
+      .orderBy(desc(storedFiles.createdAt))
+      .limit(limit)
   );
 }
 
