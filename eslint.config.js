@@ -48,6 +48,10 @@ module.exports = defineConfig([
     }
   },
   { files: ["*.js", "plugins/**", "scripts/**"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    files: ["**/*.phone.test.*", "src/test/phone/**"],
+    rules: { "@typescript-eslint/no-require-imports": "off" }
+  },
   layer(["src/screens/**", "src/navigation/**"], ["test"], [deviceLibraries]),
   layer(["src/components/**"], ["screens", "test"], [deviceLibraries]),
   layer(["src/hooks/**"], ["screens", "components", "test"], [deviceLibraries]),

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useToday } from "../hooks/useClock";
@@ -11,13 +12,15 @@ import { Touchable } from "./Touchable";
 
 type Props = {
   month: string;
-  selected: string | null;
+  selected?: string | null;
   onSelect(day: string): unknown;
   /** Days that get a dot, each with the words a screen reader adds, such as "2 tasks". */
   marks?: Record<string, string>;
+  /** Draws a filled shape behind a marked day, in place of its dot. */
+  drawMark?(day: string): ReactNode;
 };
 
-export function MonthGrid({ month, selected, onSelect, marks }: Props) {
+export function MonthGrid({ month, selected, onSelect, marks, drawMark }: Props) {
   const styles = useStyles();
   const today = useToday();
   const weekStart = useSettings((settings) => settings.weekStart);
@@ -43,17 +46,21 @@ export function MonthGrid({ month, selected, onSelect, marks }: Props) {
             day ? (
               <Touchable
                 key={day}
-                role="radio"
-                aria-checked={day === selected}
+                role={selected === undefined ? "button" : "radio"}
+                aria-checked={selected === undefined ? undefined : day === selected}
                 aria-label={[fullDayLabel(day), marks?.[day]].filter(Boolean).join(", ")}
                 onPress={() => onSelect(day)}
                 style={styles.cell}
               >
                 <View style={[styles.day, day === today && styles.today, day === selected && styles.selected]}>
-                  <Text tone={day === selected ? "onFill" : "text"} maxFontSizeMultiplier={1.3}>
+                  {marks?.[day] && drawMark && <View style={styles.backdrop}>{drawMark(day)}</View>}
+                  <Text
+                    tone={day === selected || (marks?.[day] && drawMark) ? "onFill" : "text"}
+                    maxFontSizeMultiplier={1.3}
+                  >
                     {Number(day.slice(8))}
                   </Text>
-                  {marks?.[day] && <View style={[styles.mark, day === selected && styles.selectedMark]} />}
+                  {marks?.[day] && !drawMark && <View style={[styles.mark, day === selected && styles.selectedMark]} />}
                 </View>
               </Touchable>
             ) : (
@@ -73,6 +80,7 @@ const useStyles = themedStyles((colors) => ({
   weekday: { flex: 1, paddingVertical: space.xs, textAlign: "center" },
   cell: { flex: 1, alignItems: "center", justifyContent: "center" },
   day: { width: 40, height: 40, alignItems: "center", justifyContent: "center", borderRadius: radius.pill },
+  backdrop: { position: "absolute" },
   today: { borderWidth: 1, borderColor: colors.gold },
   selected: { backgroundColor: colors.accentFill },
   mark: {

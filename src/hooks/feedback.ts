@@ -40,7 +40,8 @@ export function offerUndo(message: string, undo: () => unknown) {
 }
 
 export function reportError(error: unknown) {
-  if (!(error instanceof UserError)) console.warn(error);
+  // A failed query quotes the values it was given; its cause does not.
+  if (error instanceof Error && !(error instanceof UserError)) console.warn(error.cause ?? error);
   useFeedback.setState({ notice: { message: describeError(error), isError: true } });
 }
 

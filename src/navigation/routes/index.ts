@@ -5,7 +5,6 @@ import { fileRoutes, type FileParams } from "./file";
 import { journalRoutes, type JournalParams } from "./journal";
 import { moneyRoutes, type MoneyParams } from "./money";
 import { noteRoutes, type NoteParams } from "./note";
-import { recognitionRoutes, type RecognitionParams } from "./recognition";
 import { scannerRoutes, type ScannerParams } from "./scanner";
 import { settingsRoutes, type SettingsParams } from "./settings";
 import type { TabParams } from "./tabs";
@@ -16,7 +15,6 @@ export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
   JournalParams &
   MoneyParams &
   NoteParams &
-  RecognitionParams &
   ScannerParams &
   SettingsParams &
   TaskParams &
@@ -29,7 +27,6 @@ export const stackRoutes = {
   ...journalRoutes,
   ...moneyRoutes,
   ...noteRoutes,
-  ...recognitionRoutes,
   ...scannerRoutes,
   ...settingsRoutes,
   ...taskRoutes,

@@ -75,6 +75,7 @@ export function sqlOver(connection: Connection, onStatement?: (statement: string
       // For "get", drizzle wants the one row itself, or undefined.
       return { rows: method === "get" ? (rows[0] as SqlValue[]) : rows };
     },
+    undefined,
     { casing: "snake_case" }
   );
 }
