@@ -1,0 +1,5 @@
+import { Page } from "../../components/Page";
+
+export function InvoicesScreen() {
+  return <Page title="Invoices" />;
+}

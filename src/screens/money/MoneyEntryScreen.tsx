@@ -1,0 +1,5 @@
+import { Page } from "../../components/Page";
+
+export function MoneyEntryScreen() {
+  return <Page title="Entry" />;
+}
