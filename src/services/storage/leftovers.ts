@@ -5,24 +5,32 @@ import { sqlOver, type Connection, type Sql } from "../database/database";
 import { pathColumns } from "../database/tables";
 import type { FileStore } from "./fileStore";
 
-/** Removes the files that an interrupted save left behind. */
-export async function sweepLeftovers(core: Core) {
-  const paths = await core.files.list();
-  await removeUnreferenced(
-    core,
-    paths.filter((path) => !core.pathsInProgress.has(path))
-  );
+/** Files that running jobs need, whether or not a record points to them. */
+export type PathHolds = Set<Set<string>>;
+
+/** Keeps each path that `job` adds to `held` on disk until it ends, then removes those that no record points to. */
+export async function holdingPaths<T>(core: Core, job: (held: Set<string>) => Promise<T>) {
+  const held = new Set<string>();
+  core.holds.add(held);
+  try {
+    return await job(held);
+  } finally {
+    core.holds.delete(held);
+    // If this fails too, the sweep at the next start removes them.
+    await removeIfUnused(core, [...held]).catch(() => {});
+  }
 }
 
-export async function removeUnreferenced(core: Core, paths: string[]) {
-  for (const path of await core.db.read((sql) => unreferencedAmong(sql, paths))) await core.files.remove(path);
+/** Removes the files that an interrupted save left behind. */
+export async function sweepLeftovers(core: Core) {
+  await removeIfUnused(core, await core.files.list());
 }
 
 /**
  * Makes deleting or replacing a path in any record delete its file, once no other record holds it.
  * Gives the step to run after each commit.
  */
-export async function watchReleasedFiles(connection: Connection, files: FileStore) {
+export async function watchReleasedFiles(connection: Connection, files: FileStore, holds: PathHolds) {
   const triggers = pathColumns.flatMap(({ table, column }) =>
     ["delete", `update of ${column}`].map(
       (event, index) =>
@@ -37,16 +45,24 @@ export async function watchReleasedFiles(connection: Connection, files: FileStor
     if (!pathColumns.some(({ table }) => changedTables.has(table))) return;
     try {
       const released = await connection.query("delete from released_paths returning path", []);
-      for (const path of await unreferencedAmong(sql, released.flat().map(String))) await files.remove(path);
+      for (const path of await unusedAmong(sql, released.flat().map(String), holds)) await files.remove(path);
     } catch {
       // The records are saved. The sweep at the next start removes what is left.
     }
   };
 }
 
-async function unreferencedAmong(sql: Sql, paths: string[]) {
-  if (paths.length === 0) return [];
-  const held = fragment.raw(pathColumns.map(({ table, column }) => `except select ${column} from ${table}`).join(" "));
-  const rows = await sql.values<[string]>(fragment`select value from json_each(${JSON.stringify(paths)}) ${held}`);
+async function removeIfUnused(core: Core, paths: string[]) {
+  for (const path of await core.db.read((sql) => unusedAmong(sql, paths, core.holds))) await core.files.remove(path);
+}
+
+/** Runs in the database's queue, so no record can gain a path between the two checks. */
+async function unusedAmong(sql: Sql, paths: string[], holds: PathHolds) {
+  const free = paths.filter((path) => ![...holds].some((held) => held.has(path)));
+  if (free.length === 0) return [];
+  const stored = fragment.raw(
+    pathColumns.map(({ table, column }) => `except select ${column} from ${table}`).join(" ")
+  );
+  const rows = await sql.values<[string]>(fragment`select value from json_each(${JSON.stringify(free)}) ${stored}`);
   return rows.flat();
 }

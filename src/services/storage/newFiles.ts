@@ -1,7 +1,7 @@
 import type { Core } from "../core";
 import { copyBytes, sourceOf } from "./bytes";
 import { FILES_FOLDER, type ByteSink, type ByteSource } from "./fileStore";
-import { removeUnreferenced } from "./leftovers";
+import { holdingPaths } from "./leftovers";
 
 type Content = Uint8Array | ByteSource | ((write: ByteSink["write"]) => Promise<void>);
 
@@ -12,13 +12,11 @@ export type AddFile = (content: Content, extension: string) => Promise<string>;
  * The one way to put files on disk. A file is never overwritten: `job` adds new ones, then stores their paths in one
  * `db.write`. Whatever no record points to when it ends, for any reason, is removed.
  */
-export async function withNewFiles<T>(core: Core, job: (addFile: AddFile) => Promise<T>) {
-  const added: string[] = [];
-  try {
-    return await job(async (content, extension) => {
+export function withNewFiles<T>(core: Core, job: (addFile: AddFile) => Promise<T>) {
+  return holdingPaths(core, (held) =>
+    job(async (content, extension) => {
       const path = `${FILES_FOLDER}/${core.newId()}.${/^[a-z0-9]{1,10}$/i.test(extension) ? extension : "bin"}`;
-      added.push(path);
-      core.pathsInProgress.add(path);
+      held.add(path);
       const sink = await core.files.create(path);
       try {
         if (typeof content === "function") await content(sink.write);
@@ -27,10 +25,6 @@ export async function withNewFiles<T>(core: Core, job: (addFile: AddFile) => Pro
         await sink.close();
       }
       return path;
-    });
-  } finally {
-    added.forEach((path) => core.pathsInProgress.delete(path));
-    // If this fails too, the sweep at the next start removes them.
-    await removeUnreferenced(core, added).catch(() => {});
-  }
+    })
+  );
 }
