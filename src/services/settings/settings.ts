@@ -16,7 +16,7 @@ export type Settings = {
   reminderTime: string;
   quietHours: { from: string; to: string } | null;
   morningSummaryTime: string | null;
-  scanQuality: "small" | "standard" | "best";
+  scanQuality: "small" | "standard" | "high";
   readScans: boolean;
   appLock: boolean;
 };
