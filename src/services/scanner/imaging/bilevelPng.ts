@@ -1,0 +1,63 @@
+import { Zlib } from "fflate";
+
+import type { Breathe } from "./device";
+import type { Sheet } from "./toning";
+
+const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+const SLICE_BYTES = 8192;
+/** A chunk's length, type and checksum. */
+const CHUNK_FRAME = 12;
+const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
+  let value = byte;
+  for (let bit = 0; bit < 8; bit++) value = value & 1 ? 0xedb88320 ^ (value >>> 1) : value >>> 1;
+  return value;
+});
+
+/** Skia writes only 8-bit PNGs. */
+export async function encodeBilevelPng({ data, width, height }: Sheet, breathe: Breathe) {
+  const parts: Uint8Array[] = [];
+  const zlib = new Zlib({ level: 6 }, (part) => parts.push(part));
+  for (let start = 0; start < data.length; start += SLICE_BYTES) {
+    zlib.push(data.subarray(start, start + SLICE_BYTES) as Uint8Array, start + SLICE_BYTES >= data.length);
+    await breathe();
+  }
+  const header = new Uint8Array(13);
+  new DataView(header.buffer).setUint32(0, width);
+  new DataView(header.buffer).setUint32(4, height);
+  header[8] = 1;
+  const chunks = [chunkOf("IHDR", header), chunkOf("IDAT", joined(parts)), chunkOf("IEND", new Uint8Array())];
+  return joined([Uint8Array.from(SIGNATURE), ...chunks]);
+}
+
+/** The compressed rows of a 1-bit grey PNG, which a PDF can hold as they are. Null for any other PNG. */
+export function bilevelRowsOf(png: Uint8Array) {
+  const [bitDepth, colorType, , , interlaced] = png.subarray(24, 29);
+  if (bitDepth !== 1 || colorType !== 0 || interlaced) return null;
+  const view = new DataView(png.buffer, png.byteOffset, png.length);
+  const parts: Uint8Array[] = [];
+  for (let at = SIGNATURE.length; at + CHUNK_FRAME <= png.length; at += CHUNK_FRAME + view.getUint32(at)) {
+    if (String.fromCharCode(...png.subarray(at + 4, at + 8)) === "IDAT")
+      parts.push(png.subarray(at + 8, at + 8 + view.getUint32(at)));
+  }
+  return joined(parts);
+}
+
+function chunkOf(type: string, content: Uint8Array) {
+  const chunk = joined([new Uint8Array(4), new TextEncoder().encode(type), content, new Uint8Array(4)]);
+  let crc = -1;
+  for (let at = 4; at < chunk.length - 4; at++) crc = CRC_TABLE[(crc ^ chunk[at]!) & 255]! ^ (crc >>> 8);
+  const view = new DataView(chunk.buffer);
+  view.setUint32(0, content.length);
+  view.setInt32(chunk.length - 4, ~crc);
+  return chunk;
+}
+
+function joined(parts: Uint8Array[]) {
+  const whole = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    whole.set(part, offset);
+    offset += part.length;
+  }
+  return whole;
+}

@@ -1,0 +1,95 @@
+import type { Breathe, Size } from "./device";
+import { findFringe } from "./fringe";
+import { closeDips, fillGaps, LUMA_SHIFT, packColor, percentile, spread, type Grid } from "./grid";
+import { findPaper } from "./paper";
+import type { Outline } from "./perspective";
+import type { Photo } from "./photo";
+import { areaOf, scaled } from "./sizes";
+
+/** What is known of each cell of a page. Previews and the saved page are toned from the same one. */
+export type Lighting = Size & {
+  /** The colour that bare paper has, or would have, here. */
+  light: Int32Array;
+  /** The colour behind the text: paper, or a tinted box. */
+  ground: Int32Array;
+  /** 1 on paper, 0 in pictures. */
+  paper: Int32Array;
+  /** The darkest print nearby, in hundredths of the ground's brightness. */
+  ink: Int32Array;
+  /** The same, for most of the page's print. */
+  usualInk: number;
+  /** 1 on slivers of the desk. */
+  fringe: Uint8Array;
+};
+
+const CELLS = 64_000;
+const MIN_SIDE = 16;
+/** Strokes up to twice this many cells wide count as text. */
+const STROKE_REACH = 3;
+const PALEST_INK = 82;
+
+export async function measureLighting(photo: Photo, outline: Outline, breathe: Breathe): Promise<Lighting> {
+  const size = scaled(outline.size, Math.sqrt(CELLS / areaOf(outline.size)));
+  const grid = { width: Math.max(MIN_SIDE, size.width), height: Math.max(MIN_SIDE, size.height), breathe };
+  const { colors, darkest } = await sampleCells(photo, outline, grid);
+  const bare = await closeDips(grid, colors, STROKE_REACH);
+  const paper = await findPaper(grid, bare);
+  // Erring a cell to the dark side keeps the edge of a shadow from showing as a line.
+  const ground = await spread(grid, bare, "lowest", 1);
+  const light = paper ? await spread(grid, await fillGaps(grid, bare, paper), "lowest", 1) : evenLight(bare);
+  return {
+    width: grid.width,
+    height: grid.height,
+    light,
+    ground,
+    paper: paper ?? new Int32Array(bare.length),
+    ...(await measureInk(grid, darkest, ground)),
+    fringe: outline.cropped && paper ? findFringe(grid, darkest, light) : new Uint8Array(bare.length)
+  };
+}
+
+/** Four samples a cell: their mean colour, and the luma of the darkest. */
+async function sampleCells(photo: Photo, outline: Outline, grid: Grid) {
+  const colors = new Int32Array(areaOf(grid));
+  const darkest = new Int32Array(colors.length);
+  await photo.flatten(
+    outline,
+    scaled(grid, 2),
+    async ({ data, width, top, rows }) => {
+      for (let row = 0; row < rows; row += 2) {
+        let cell = ((top + row) / 2) * grid.width;
+        for (let x = 0, a = ((row + 1) * width + 1) * 4; x < grid.width; x++, cell++, a += 8) {
+          const b = a + width * 4;
+          colors[cell] = packColor(
+            (data[a]! + data[a + 4]! + data[b]! + data[b + 4]!) >> 2,
+            (data[a + 1]! + data[a + 5]! + data[b + 1]! + data[b + 5]!) >> 2,
+            (data[a + 2]! + data[a + 6]! + data[b + 2]! + data[b + 6]!) >> 2
+          );
+          darkest[cell] = Math.min(data[a + 1]!, data[a + 5]!, data[b + 1]!, data[b + 5]!);
+        }
+      }
+      await grid.breathe();
+    },
+    2
+  );
+  return { colors, darkest };
+}
+
+/** With no paper to go by, as on a dark business card, only the exposure is corrected. */
+function evenLight(ground: Int32Array) {
+  const counts = new Int32Array(256);
+  for (let cell = 0; cell < ground.length; cell += 3) counts[ground[cell]! >> LUMA_SHIFT]!++;
+  const level = Math.max(170, percentile(counts, 0.995));
+  return new Int32Array(ground.length).fill(packColor(level, level, level));
+}
+
+async function measureInk(grid: Grid, darkest: Int32Array, ground: Int32Array) {
+  const depths = new Int32Array(darkest.length);
+  for (let cell = 0; cell < depths.length; cell++)
+    depths[cell] = (100 * darkest[cell]!) / ((ground[cell]! >> LUMA_SHIFT) + 1);
+  await grid.breathe();
+  const ink = await spread(grid, depths, "lowest", 3);
+  const counts = new Int32Array(100);
+  for (let cell = 0; cell < ink.length; cell++) if (depths[cell]! < PALEST_INK) counts[ink[cell]!]!++;
+  return { ink, usualInk: percentile(counts, 0.5) };
+}

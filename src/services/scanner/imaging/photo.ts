@@ -1,0 +1,75 @@
+import type { SkImage } from "@shopify/react-native-skia";
+
+import type { Pixels, Quad } from "../../../types/geometry";
+import type { Graphics, Picture, Size } from "./device";
+import { inverse, squareToQuad, type Outline } from "./perspective";
+import { areaOf, scaled, withinLongSide } from "./sizes";
+import { CLAMP, DECAL, disposing, LINEAR, NO_MIPMAPS, readCanvas, readImage, sizeOf } from "./skia";
+
+export type Photo = ReturnType<typeof photoOf>;
+
+/** Rows `top` to `top + rows` of a flattened page. The pixels have a border of one all round, for sharpening. */
+export type Band = Pixels & { top: number; rows: number };
+
+const BAND_PIXELS = 40_000;
+
+/** A picture with the reduced copies that have been asked of it. It is also the page finder's `PhotoSampler`. */
+export function photoOf(graphics: Graphics, picture: Picture) {
+  const halvings = new Map<number, SkImage>();
+  const samples = new Map<number, Pixels>();
+
+  /** The smallest halving with at least `scale` of the detail, so that sampling it skips no pixel. */
+  async function imageFor(scale: number) {
+    const count = Math.max(0, Math.floor(-Math.log2(scale)));
+    if (!halvings.has(count)) halvings.set(count, await picture.imageAt(scaled(picture, 2 ** -count)));
+    return halvings.get(count)!;
+  }
+
+  return {
+    width: picture.width,
+    height: picture.height,
+    jpegAt: picture.jpegAt,
+
+    async pixelsAt(longSide: number) {
+      if (!samples.has(longSide)) {
+        const size = withinLongSide(picture, longSide);
+        samples.set(longSide, await disposing(async (own) => readImage(graphics, own(await picture.imageAt(size)))));
+      }
+      return samples.get(longSide)!;
+    },
+
+    /** Flattens the page to `size`, a band at a time. An `oversampling` above 1 keeps thin strokes at full depth. */
+    flatten(outline: Outline, size: Size, take: (band: Band) => Promise<void>, oversampling = 1) {
+      return disposing(async (own) => {
+        const { skia } = graphics;
+        const image = await imageFor(oversampling * Math.sqrt(areaOf(size) / areaOf(outline.size)));
+        const beyond = outline.cropped ? DECAL : CLAMP;
+        const toPage = own(skia.Matrix(imageToPage(outline.quad, picture, sizeOf(image), size)));
+        const paint = own(skia.Paint());
+        paint.setShader(own(image.makeShaderOptions(beyond, beyond, LINEAR, NO_MIPMAPS, toPage)));
+
+        const bandRows = Math.min(size.height, Math.max(24, 2 * Math.round(BAND_PIXELS / size.width / 2)));
+        const bandSize = { width: size.width + 2, height: bandRows + 2 };
+        const canvas = own(skia.Surface.Make(bandSize.width, bandSize.height)).getCanvas();
+        canvas.translate(1, 1);
+        for (let top = 0; top < size.height; top += bandRows) {
+          canvas.clear(Float32Array.of(1, 1, 1, 1));
+          canvas.drawPaint(paint);
+          canvas.translate(0, -bandRows);
+          await take({ ...readCanvas(canvas, bandSize), top, rows: Math.min(bandRows, size.height - top) });
+        }
+      });
+    },
+
+    close() {
+      halvings.forEach((image) => image.dispose());
+      picture.close();
+    }
+  };
+}
+
+function imageToPage(quad: Quad, photo: Size, image: Size, page: Size) {
+  const inImage = quad.map(([x, y]) => [(x * image.width) / photo.width, (y * image.height) / photo.height]);
+  const rowScales = [page.width, page.height, 1];
+  return inverse(squareToQuad(inImage as Quad)).map((value, index) => value * rowScales[Math.floor(index / 3)]!);
+}

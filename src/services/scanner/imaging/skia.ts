@@ -1,0 +1,109 @@
+import type { ImageInfo, SkCanvas, SkImage, SkRect } from "@shopify/react-native-skia";
+
+import type { Pixels } from "../../../types/geometry";
+import type { Graphics, Picture, Size } from "./device";
+
+// Skia's enums, by value: importing them would load its React bindings.
+export const CLAMP = 0;
+export const DECAL = 3;
+export const LINEAR = 1;
+export const NO_MIPMAPS = 0;
+const NEAREST_MIPMAP = 1;
+const JPEG = 3;
+const RGBA_8888 = 4;
+const PREMULTIPLIED = 2;
+
+type Disposable = { dispose(): void };
+
+/** Skia's memory is not collected in a browser. Whatever is passed to `own` is freed when `job` ends. */
+export async function disposing<T>(job: (own: <D extends Disposable>(resource: D | null) => D) => Promise<T>) {
+  const owned: Disposable[] = [];
+  try {
+    return await job((resource) => {
+      owned.push(made(resource));
+      return made(resource);
+    });
+  } finally {
+    owned.reverse().forEach((resource) => resource.dispose());
+  }
+}
+
+export function imageOf({ skia }: Graphics, pixels: Pixels) {
+  const data = skia.Data.fromBytes(tight(pixels.data));
+  const image = skia.Image.MakeImage(layoutOf(pixels), data, pixels.width * 4);
+  data.dispose();
+  return made(image);
+}
+
+export function readCanvas(canvas: SkCanvas, { width, height }: Size): Pixels {
+  return { data: made(canvas.readPixels(0, 0, layoutOf({ width, height }))) as Uint8Array, width, height };
+}
+
+export function readImage(graphics: Graphics, image: SkImage) {
+  return disposing(async (own) => {
+    const size = sizeOf(image);
+    // Reading the image itself would start a GPU context on a phone.
+    const canvas = own(graphics.skia.Surface.Make(size.width, size.height)).getCanvas();
+    canvas.drawImage(image, 0, 0);
+    return readCanvas(canvas, size);
+  });
+}
+
+export async function encodeJpeg({ aside }: Graphics, image: SkImage, quality: number) {
+  return made(await aside(encodeImage, image, JPEG, quality));
+}
+
+/** Skia applies the EXIF orientation as it decodes. */
+export function decodeWithSkia(graphics: Graphics, bytes: Uint8Array): Promise<Picture | null> {
+  return disposing(async (own) => {
+    const encoded = graphics.skia.Image.MakeImageFromEncoded(own(graphics.skia.Data.fromBytes(tight(bytes))));
+    if (!encoded) return null;
+    // A phone decodes on first use, and again on each use of a large image, so keep the pixels instead.
+    const whole = await resized(graphics, own(encoded), sizeOf(encoded));
+    return {
+      ...sizeOf(whole),
+      imageAt: (size) => resized(graphics, whole, size),
+      jpegAt: (size, quality) =>
+        disposing(async (own) => encodeJpeg(graphics, own(await resized(graphics, whole, size)), quality)),
+      close: () => whole.dispose()
+    };
+  });
+}
+
+export function sizeOf(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+function resized({ skia, aside }: Graphics, image: SkImage, size: Size) {
+  return disposing(async (own) => {
+    const surface = own(skia.Surface.Make(size.width, size.height));
+    const [from, to] = [sizeOf(image), size].map(({ width, height }) => ({ x: 0, y: 0, width, height }));
+    await aside(drawOnWhite, surface.getCanvas(), image, from!, to!, LINEAR, NEAREST_MIPMAP);
+    return surface.makeImageSnapshot();
+  });
+}
+
+function drawOnWhite(canvas: SkCanvas, image: SkImage, from: SkRect, to: SkRect, filter: number, mipmap: number) {
+  "worklet";
+  canvas.clear(Float32Array.of(1, 1, 1, 1));
+  canvas.drawImageRectOptions(image, from, to, filter, mipmap);
+}
+
+function encodeImage(image: SkImage, format: number, quality: number) {
+  "worklet";
+  return image.encodeToBytes(format, quality);
+}
+
+function layoutOf({ width, height }: Size): ImageInfo {
+  return { width, height, colorType: RGBA_8888, alphaType: PREMULTIPLIED };
+}
+
+/** On a phone, Skia reads the whole buffer behind a view. */
+function tight(bytes: Uint8Array) {
+  return bytes.byteLength === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
+}
+
+function made<T>(result: T | null): T {
+  if (!result) throw new Error("Skia ran out of memory.");
+  return result;
+}
