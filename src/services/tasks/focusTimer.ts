@@ -1,6 +1,7 @@
 import { eq } from "drizzle-orm";
 
 import type { Core } from "../core";
+import type { Sql } from "../database/database";
 import { tasks } from "../database/schema";
 import { stateSlot } from "../database/state";
 
@@ -42,4 +43,10 @@ export function setFocusPaused(core: Core, paused: boolean) {
 
 export function stopFocus(core: Core) {
   return core.db.write((sql) => focusTimer.clear(sql));
+}
+
+/** A task that is ticked or deleted takes its timer along. */
+export async function stopFocusOn(sql: Sql, finished: { id: string }[]) {
+  const timer = await focusTimer.get(sql);
+  if (timer && finished.some(({ id }) => id === timer.taskId)) await focusTimer.clear(sql);
 }

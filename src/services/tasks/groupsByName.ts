@@ -12,11 +12,10 @@ export async function findOrCreateLists(core: Core, sql: Sql, names: string[]) {
   const known = names.length > 0 ? await sql.select().from(taskLists) : [];
   const { ids, added } = matchNames(core, known, names);
   const createdAt = core.now().getTime();
-  const colorAt = (index: number) => LIST_COLORS[index % LIST_COLORS.length] ?? swatches.Blue;
   await insertMany(
     sql,
     taskLists,
-    added.map((list, index) => ({ ...list, color: colorAt(known.length + index), createdAt }))
+    added.map((list, index) => ({ ...list, color: nextListColor(known.length + index), createdAt }))
   );
   return ids;
 }
@@ -27,6 +26,9 @@ export async function findOrCreateTags(core: Core, sql: Sql, names: string[]) {
   await insertMany(sql, tags, added);
   return ids;
 }
+
+/** New lists take the colours in turn. */
+export const nextListColor = (listCount: number) => LIST_COLORS[listCount % LIST_COLORS.length] ?? swatches.Blue;
 
 export const nameKey = (name: string) => foldText(name.trim());
 

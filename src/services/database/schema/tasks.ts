@@ -57,6 +57,9 @@ export const tasks = sqliteTable(
     index("tasks_done")
       .on(table.completedAt, table.dueDate, table.priority, table.parentId, table.listId)
       .where(sql`status = 'done' and deleted_at is null`),
+    index("tasks_repeating")
+      .on(table.dueDate)
+      .where(sql`repeat_rule is not null and status = 'open' and deleted_at is null`),
     index("tasks_deleted")
       .on(table.deletedAt)
       .where(sql`deleted_at is not null`),
