@@ -3,6 +3,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorBoundary } from "./src/components/ErrorBoundary";
 import { KeyboardProvider } from "./src/components/keyboard";
+import { LockCover } from "./src/components/LockCover";
 import { StartupGate } from "./src/components/StartupGate";
 import { AppNavigator } from "./src/navigation/AppNavigator";
 
@@ -13,7 +14,9 @@ export function App() {
         <KeyboardProvider>
           <ErrorBoundary>
             <StartupGate>
-              <AppNavigator />
+              <LockCover>
+                <AppNavigator />
+              </LockCover>
             </StartupGate>
           </ErrorBoundary>
         </KeyboardProvider>

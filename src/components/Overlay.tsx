@@ -3,6 +3,8 @@ import { Modal, Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { create } from "zustand";
 
+import { useIsLocked } from "../hooks/useAppLock";
+
 type Props = PropsWithChildren<{ label: string; onClose(): void; feedback?: ReactNode }>;
 
 const useOpenOverlays = create<{ id: string; hostsFeedback: boolean }[]>(() => []);
@@ -21,6 +23,8 @@ export function Overlay({ label, onClose, feedback, children }: Props) {
 
   return (
     <Modal
+      // A modal would be drawn above the app lock.
+      visible={!useIsLocked()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

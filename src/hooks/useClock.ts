@@ -19,6 +19,11 @@ export function onForeground(listener: () => void) {
   return () => subscription.remove();
 }
 
+export function onLeaving(listener: () => void) {
+  const subscription = AppState.addEventListener("change", (state) => state !== "active" && listener());
+  return () => subscription.remove();
+}
+
 function onEachMinute(listener: () => void) {
   let timer: ReturnType<typeof setTimeout>;
   function wait() {

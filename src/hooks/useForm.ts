@@ -7,8 +7,8 @@ import { confirmDiscard, reportError } from "./feedback";
 export type Form<Values> = ReturnType<typeof useForm<Values>>;
 
 /** Holds what is typed. The rules live in the service: its `InputError` puts each message beside its field. */
-export function useForm<Values>(initial: Values) {
-  const [values, setValues] = useState(initial);
+export function useForm<Values>(initial: Values, draft?: Values | null) {
+  const [values, setValues] = useState(draft ?? initial);
   const [saved, setSaved] = useState(initial);
   const [errors, setErrors] = useState<Record<string, string>>({});
   const [saving, setSaving] = useState(false);
@@ -63,9 +63,16 @@ export function useForm<Values>(initial: Values) {
 }
 
 /** Asks before a screen is left with unsaved changes. */
-export function useDiscardGuard(form: Pick<Form<unknown>, "dirty" | "isSubmitted">) {
+export function useDiscardGuard(
+  form: Pick<Form<unknown>, "dirty" | "isSubmitted">,
+  onDiscard?: () => Promise<unknown>
+) {
   const navigation = useNavigation();
   usePreventRemove(form.dirty, async ({ data }) => {
-    if (form.isSubmitted() || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!form.isSubmitted()) {
+      if (!(await confirmDiscard())) return;
+      await onDiscard?.().catch(reportError);
+    }
+    navigation.dispatch(data.action);
   });
 }

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
-import type { ComponentType } from "react";
+import { useState, type ComponentType } from "react";
 
 import { FeedbackLayer } from "../components/FeedbackLayer";
 import { useOverlayHostsFeedback } from "../components/Overlay";
@@ -23,10 +23,16 @@ const linking: LinkingOptions<StackParams> = {
 
 export function AppNavigator() {
   const colors = useColors();
+  const [ready, setReady] = useState(false);
   const dark = colors.scheme === "dark";
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } };
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{ formatter: () => "Notes Tasks Expense" }}>
+    <NavigationContainer
+      onReady={() => setReady(true)}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: () => "Notes Tasks Expense" }}
+    >
       <StatusBar style={dark ? "light" : "dark"} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabsNavigator} />
@@ -34,7 +40,7 @@ export function AppNavigator() {
           <Stack.Screen key={screen.name} {...screen} />
         ))}
       </Stack.Navigator>
-      <BackgroundWork />
+      {ready && <BackgroundWork />}
       <ScreenFeedback />
     </NavigationContainer>
   );

@@ -1,4 +1,13 @@
+import { RecognitionHost } from "../components/recognition/RecognitionHost";
+import { useTaskUpkeep } from "../hooks/tasks/useTaskUpkeep";
+import { useHousekeeping } from "../hooks/useHousekeeping";
+import { useReminderResponses, useReminderSync } from "../hooks/useReminders";
+
 /** Jobs that run for as long as the app is open. */
 export function BackgroundWork() {
-  return null;
+  useReminderSync();
+  useReminderResponses();
+  useTaskUpkeep();
+  useHousekeeping();
+  return <RecognitionHost />;
 }

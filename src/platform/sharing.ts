@@ -31,6 +31,6 @@ export function clearSharedCopies() {
   deleteIfPresent(sharedFolder());
 }
 
-function sharedFolder() {
+export function sharedFolder() {
   return new Directory(Paths.cache, "shared");
 }

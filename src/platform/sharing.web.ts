@@ -3,6 +3,8 @@ import { extensionOf, safeFileName } from "../services/storage/fileNames";
 import type { OutgoingFile } from "../services/storage/outgoing";
 import { fileStore, storedBlob } from "./fileStore.web";
 
+export const SHARED_COPY = "shared-copy";
+
 const DOWNLOAD_START_MS = 60_000;
 
 /** Desktop browsers have no share sheet, so the file is downloaded. */
@@ -19,4 +21,7 @@ export function download(blob: Blob, name: string) {
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
 }
 
-export function clearSharedCopies() {}
+export async function clearSharedCopies() {
+  // Fails when there is none, which is as good.
+  await (await navigator.storage.getDirectory()).removeEntry(SHARED_COPY).catch(() => {});
+}

@@ -54,7 +54,7 @@ export function colorsFor(scheme: Scheme, accent: Accent) {
 
 /** A card's background in a user's colour, pale enough for both text and muted text. */
 export function tintOf(swatch: string, colors: Colors) {
-  const share = colors.scheme === "light" ? 0.34 : 0.17;
+  const share = colors.scheme === "light" ? 0.34 : 0.14;
   const channels = [1, 3, 5].map((at) => {
     const channel = (hex: string) => parseInt(hex.slice(at, at + 2), 16);
     return Math.round(channel(swatch) * share + channel(colors.card) * (1 - share));

@@ -1,0 +1,1 @@
+export { clearSharedCopies as clearCacheLeftovers } from "./sharing.web";

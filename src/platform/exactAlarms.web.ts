@@ -1,0 +1,3 @@
+export const asksForExactAlarms = false;
+
+export async function openExactAlarmSettings() {}

@@ -1,0 +1,35 @@
+import { Directory, File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+import type { Destination } from "../services/storage/outgoing";
+import { deleteIfPresent, sinkInto } from "./fileStore";
+import { clearSharedCopies, sharedFolder } from "./sharing";
+
+export type Way = "folder" | "share" | "download";
+
+export const ways: Way[] = ["folder", "share"];
+
+const ZIP = "application/zip";
+
+/** Null when the user chooses no folder. */
+export async function openZipDestination(way: Way, name: string): Promise<Destination | null> {
+  const file = way === "folder" ? (await chooseFolder())?.createFile(name, ZIP) : fileToShare(name);
+  if (!file) return null;
+  return {
+    ...sinkInto(file),
+    deliver: async () => void (way === "share" && (await shareAsync(file.uri, { mimeType: ZIP, dialogTitle: name }))),
+    discard: async () => deleteIfPresent(file)
+  };
+}
+
+function chooseFolder() {
+  return Directory.pickDirectoryAsync().catch((error: Error) => {
+    if (!/cancel/i.test(error.message)) throw error;
+    return null;
+  });
+}
+
+function fileToShare(name: string) {
+  clearSharedCopies();
+  return new File(sharedFolder(), name);
+}
