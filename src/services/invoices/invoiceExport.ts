@@ -4,6 +4,7 @@ import type { Core } from "../core";
 import { invoices, storedFiles } from "../database/schema";
 import { UserError } from "../errors";
 import { insertFileRecord } from "../files/fileRecords";
+import { paperFor } from "../scanner/engine";
 import { withNewFiles } from "../storage/newFiles";
 import { requireInvoice } from "./invoiceChanges";
 import { invoiceHtml } from "./invoiceHtml";
@@ -11,16 +12,17 @@ import { getSender } from "./invoiceQueries";
 import type { Paper, PrintedPdf, Printer } from "./printer";
 
 const MIME = "application/pdf";
-const A4: Paper = { width: 595, height: 842, margin: 48 };
-const LETTER: Paper = { width: 612, height: 792, margin: 48 };
-const LETTER_REGIONS = ["US", "CA", "MX", "PH", "CL", "CO", "VE", "CR", "GT", "PA", "PR", "SV", "NI", "BZ"];
+const PAPERS: Record<"a4" | "letter", Paper> = {
+  a4: { width: 595, height: 842, margin: 48 },
+  letter: { width: 612, height: 792, margin: 48 }
+};
 
 /** Prints the invoice as it is now. A PDF that comes back is kept in Files, in place of the invoice's earlier one. */
 export async function exportInvoice(core: Core, id: string, print: Printer, region: string | null) {
   const invoice = await core.db.read((sql) => requireInvoice(sql, id));
   const sender = await getSender(core);
   if (!sender) throw new UserError("Add your details first, so that the client knows who the invoice is from.");
-  const paper = LETTER_REGIONS.includes(region ?? "") ? LETTER : A4;
+  const paper = PAPERS[paperFor(region)];
   const pdf = await print(invoiceHtml(invoice, sender, paper), paper);
   return pdf && keepPdf(core, id, pdf);
 }
