@@ -81,10 +81,10 @@ function combine(base: TaskValues, parsed: QuickAdd, picked: Values, today: stri
   const typed = typedValues(parsed);
   const tags = picked.tags ?? [...base.tags, ...parsed.tags];
   const values = { ...base, ...typed, ...picked, tags, title: parsed.title };
-  if (typed.dueDate || picked.dueDate !== undefined) return values;
+  if (typed.dueDate || picked.dueDate === null || picked.repeatRule) return values;
   // A bare time or repeat starts on the day already chosen, if there is one.
-  const start = { ...base, repeatRule: null, repeatStart: null };
-  return { ...values, dueDate: base.dueDate ? withRepeat(start, values, today).dueDate : parsed.date };
+  const start = { ...base, ...picked, repeatRule: null, repeatStart: null };
+  return { ...values, dueDate: start.dueDate ? withRepeat(start, values, today).dueDate : parsed.date };
 }
 
 function typedValues({ date, time, priority, repeat, repeatFrom, list, tags, parts }: QuickAdd): Values {
