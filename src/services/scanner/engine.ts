@@ -23,6 +23,9 @@ export type TakenPhoto = { sourceUri: string; width: number; height: number; cor
 
 export type EncodedImage = { bytes: Uint8Array; extension: "jpg" | "png"; width: number; height: number };
 
+/** A JPEG, or a 1-bit PNG for black and white, which a PDF packs tighter. */
+export type FinishedPage = EncodedImage & { bytesInPdf: number };
+
 export type PdfPlan = {
   /** Finished pages. `lines` become a page's invisible text. */
   pages: { imageUri: string; lines?: TextLine[] | null }[];
@@ -41,8 +44,8 @@ export type ScanEngine = {
   detect(files: FileStore, sourceUri: string): Promise<Quad | null>;
   /** The page as it will be saved, at most `longSide` pixels long, as a JPEG. */
   preview(files: FileStore, recipe: PageRecipe, longSide: number, signal?: AbortSignal): Promise<EncodedImage>;
-  /** A JPEG, or a 1-bit PNG for black and white. It goes into a PDF unchanged, so its size is what the page costs. */
-  finish(files: FileStore, recipe: PageRecipe, quality: ScanQuality, signal?: AbortSignal): Promise<EncodedImage>;
+  
+  finish(files: FileStore, recipe: PageRecipe, quality: ScanQuality, signal?: AbortSignal): Promise<FinishedPage>;
   /** Any stored image as a JPEG of at most `longSide`. */
   thumbnail(files: FileStore, imageUri: string, longSide: number): Promise<EncodedImage>;
   /** Any stored image, at most `longSide` pixels long. */

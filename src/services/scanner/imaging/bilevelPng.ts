@@ -1,10 +1,11 @@
-import { Zlib } from "fflate";
+import { Unzlib, Zlib } from "fflate";
 
-import type { Breathe } from "./device";
-import type { Sheet } from "./toning";
+import type { BitRows } from "../pdf/faxCoding";
+import type { Breathe, Size } from "./device";
 
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const SLICE_BYTES = 8192;
+const DEFLATED_SLICE_BYTES = 1024;
 /** A chunk's length, type and checksum. */
 const CHUNK_FRAME = 12;
 const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
@@ -14,9 +15,9 @@ const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
 });
 
 /** Skia writes only 8-bit PNGs. */
-export async function encodeBilevelPng({ data, width, height }: Sheet, breathe: Breathe) {
+export async function encodeBilevelPng({ data, width, height }: BitRows, breathe: Breathe) {
   const parts: Uint8Array[] = [];
-  const zlib = new Zlib({ level: 6 }, (part) => parts.push(part));
+  const zlib = new Zlib({ level: 4 }, (part) => parts.push(part));
   for (let start = 0; start < data.length; start += SLICE_BYTES) {
     zlib.push(data.subarray(start, start + SLICE_BYTES) as Uint8Array, start + SLICE_BYTES >= data.length);
     await breathe();
@@ -29,8 +30,8 @@ export async function encodeBilevelPng({ data, width, height }: Sheet, breathe: 
   return joined([Uint8Array.from(SIGNATURE), ...chunks]);
 }
 
-/** The compressed rows of a 1-bit grey PNG, which a PDF can hold as they are. Null for any other PNG. */
-export function bilevelRowsOf(png: Uint8Array) {
+/** The deflated rows of a 1-bit grey PNG, which a PDF can hold as they are. Null for any other PNG. */
+export function deflatedRowsOf(png: Uint8Array) {
   const [bitDepth, colorType, , , interlaced] = png.subarray(24, 29);
   if (bitDepth !== 1 || colorType !== 0 || interlaced) return null;
   const view = new DataView(png.buffer, png.byteOffset, png.length);
@@ -40,6 +41,19 @@ export function bilevelRowsOf(png: Uint8Array) {
       parts.push(png.subarray(at + 8, at + 8 + view.getUint32(at)));
   }
   return joined(parts);
+}
+
+/** Null when the rows are filtered, which ours never are. */
+export async function inflateRows(deflated: Uint8Array, { width, height }: Size, breathe: Breathe) {
+  const parts: Uint8Array[] = [];
+  const unzlib = new Unzlib((part) => parts.push(part));
+  for (let start = 0; start < deflated.length; start += DEFLATED_SLICE_BYTES) {
+    unzlib.push(deflated.subarray(start, start + DEFLATED_SLICE_BYTES), start + DEFLATED_SLICE_BYTES >= deflated.length);
+    await breathe();
+  }
+  const rows: BitRows = { data: joined(parts), width, height, rowBytes: 1 + Math.ceil(width / 8) };
+  for (let y = 0; y < height; y++) if (rows.data[y * rows.rowBytes] !== 0) return null;
+  return rows;
 }
 
 function chunkOf(type: string, content: Uint8Array) {

@@ -1,9 +1,11 @@
 import type { Breathe, Size } from "./device";
 import { findFringe } from "./fringe";
 import { closeDips, fillGaps, LUMA_SHIFT, packColor, percentile, spread, type Grid } from "./grid";
-import { findPaper } from "./paper";
+import { findPaper, smoothCells } from "./paper";
 import type { Outline } from "./perspective";
 import type { Photo } from "./photo";
+import { spillLevels } from "./pictures";
+import { findShadowEdges, type ShadowEdge } from "./shadowEdges";
 import { areaOf, scaled } from "./sizes";
 
 /** What is known of each cell of a page. Previews and the saved page are toned from the same one. */
@@ -18,61 +20,68 @@ export type Lighting = Size & {
   ink: Int32Array;
   /** The same, for most of the page's print. */
   usualInk: number;
+  /** How far the grain of the paper and the camera's noise dip below the ground, in hundredths. */
+  grain: number;
+  /** The luma of the paper around any print, however large. */
+  brim: Uint8Array;
   /** 1 on slivers of the desk. */
   fringe: Uint8Array;
+shadowEdges: ShadowEdge[];
 };
 
 const CELLS = 64_000;
 const MIN_SIDE = 16;
 /** Strokes up to twice this many cells wide count as text. */
 const STROKE_REACH = 3;
-const PALEST_INK = 82;
+const PALEST_INK = 88;
 
 export async function measureLighting(photo: Photo, outline: Outline, breathe: Breathe): Promise<Lighting> {
   const size = scaled(outline.size, Math.sqrt(CELLS / areaOf(outline.size)));
   const grid = { width: Math.max(MIN_SIDE, size.width), height: Math.max(MIN_SIDE, size.height), breathe };
   const { colors, darkest } = await sampleCells(photo, outline, grid);
   const bare = await closeDips(grid, colors, STROKE_REACH);
-  const paper = await findPaper(grid, bare);
-  // Erring a cell to the dark side keeps the edge of a shadow from showing as a line.
-  const ground = await spread(grid, bare, "lowest", 1);
-  const light = paper ? await spread(grid, await fillGaps(grid, bare, paper), "lowest", 1) : evenLight(bare);
+  const relief = { ground: bare, brim: await spillLevels(grid, bare), smooth: await smoothCells(grid, bare) };
+  const paper = await findPaper(grid, relief);
+  const ground = await erringDark(grid, bare, relief.smooth);
+  const light = paper ? await fillGaps(grid, ground, paper) : evenLight(bare);
   return {
     width: grid.width,
     height: grid.height,
     light,
     ground,
-    paper: paper ?? new Int32Array(bare.length),
+brim: relief.brim,
+paper: paper ?? new Int32Array(bare.length),
     ...(await measureInk(grid, darkest, ground)),
-    fringe: outline.cropped && paper ? findFringe(grid, darkest, light) : new Uint8Array(bare.length)
+    shadowEdges: paper ? await findShadowEdges(grid, bare, ground, paper) : [],
+fringe: outline.cropped && paper ? findFringe(grid, darkest, light) : new Uint8Array(bare.length)
   };
 }
 
-/** Four samples a cell: their mean colour, and the luma of the darkest. */
+/** Four samples a cell: their mean colour, and the green of the darkest. */
 async function sampleCells(photo: Photo, outline: Outline, grid: Grid) {
   const colors = new Int32Array(areaOf(grid));
   const darkest = new Int32Array(colors.length);
-  await photo.flatten(
-    outline,
-    scaled(grid, 2),
-    async ({ data, width, top, rows }) => {
-      for (let row = 0; row < rows; row += 2) {
-        let cell = ((top + row) / 2) * grid.width;
-        for (let x = 0, a = ((row + 1) * width + 1) * 4; x < grid.width; x++, cell++, a += 8) {
-          const b = a + width * 4;
-          colors[cell] = packColor(
-            (data[a]! + data[a + 4]! + data[b]! + data[b + 4]!) >> 2,
-            (data[a + 1]! + data[a + 5]! + data[b + 1]! + data[b + 5]!) >> 2,
-            (data[a + 2]! + data[a + 6]! + data[b + 2]! + data[b + 6]!) >> 2
-          );
-          darkest[cell] = Math.min(data[a + 1]!, data[a + 5]!, data[b + 1]!, data[b + 5]!);
-        }
-      }
-      await grid.breathe();
-    },
-    2
-  );
+  const { data, width } = await photo.flatten(outline, scaled(grid, 2), grid.breathe, 2);
+  for (let y = 0, cell = 0; y < grid.height; y++) {
+    for (let x = 0, a = y * width * 8; x < grid.width; x++, cell++, a += 8) {
+      const b = a + width * 4;
+      colors[cell] = packColor(
+        (data[a]! + data[a + 4]! + data[b]! + data[b + 4]!) >> 2,
+        (data[a + 1]! + data[a + 5]! + data[b + 1]! + data[b + 5]!) >> 2,
+        (data[a + 2]! + data[a + 6]! + data[b + 2]! + data[b + 6]!) >> 2
+      );
+      darkest[cell] = Math.min(data[a + 1]!, data[a + 5]!, data[b + 1]!, data[b + 5]!);
+    }
+    if ((y & 15) === 0) await grid.breathe();
+  }
   return { colors, darkest };
+}
+
+/** Cells are too coarse to follow a hard shadow's edge. Moving it a cell into the light keeps it from showing. */
+async function erringDark(grid: Grid, ground: Int32Array, smooth: Uint8Array) {
+  const lowest = await spread(grid, ground, "lowest", 1);
+  for (let cell = 0; cell < lowest.length; cell++) if (smooth[cell]) lowest[cell] = ground[cell]!;
+  return lowest;
 }
 
 /** With no paper to go by, as on a dark business card, only the exposure is corrected. */
@@ -89,7 +98,12 @@ async function measureInk(grid: Grid, darkest: Int32Array, ground: Int32Array) {
     depths[cell] = (100 * darkest[cell]!) / ((ground[cell]! >> LUMA_SHIFT) + 1);
   await grid.breathe();
   const ink = await spread(grid, depths, "lowest", 3);
-  const counts = new Int32Array(100);
-  for (let cell = 0; cell < ink.length; cell++) if (depths[cell]! < PALEST_INK) counts[ink[cell]!]!++;
-  return { ink, usualInk: percentile(counts, 0.5) };
+  const blank = new Int32Array(101);
+  for (let cell = 0; cell < ink.length; cell++) if (ink[cell]! > 75) blank[Math.min(100, depths[cell]!)]!++;
+  const grain = Math.min(10, 100 - (percentile(blank, 0.25) || 96));
+  await grid.breathe();
+  const palest = PALEST_INK - 2 * grain;
+  const printed = new Int32Array(100);
+  for (let cell = 0; cell < ink.length; cell++) if (depths[cell]! < palest) printed[ink[cell]!]!++;
+  return { ink, usualInk: percentile(printed, 0.5), grain };
 }

@@ -1,15 +1,12 @@
 import type { SkImage } from "@shopify/react-native-skia";
 
 import type { Pixels, Quad } from "../../../types/geometry";
-import type { Graphics, Picture, Size } from "./device";
+import type { Breathe, Graphics, Picture, Size } from "./device";
 import { inverse, squareToQuad, type Outline } from "./perspective";
 import { areaOf, scaled, withinLongSide } from "./sizes";
 import { CLAMP, DECAL, disposing, LINEAR, NO_MIPMAPS, readCanvas, readImage, sizeOf } from "./skia";
 
 export type Photo = ReturnType<typeof photoOf>;
-
-/** Rows `top` to `top + rows` of a flattened page. The pixels have a border of one all round, for sharpening. */
-export type Band = Pixels & { top: number; rows: number };
 
 const BAND_PIXELS = 40_000;
 
@@ -38,8 +35,8 @@ export function photoOf(graphics: Graphics, picture: Picture) {
       return samples.get(longSide)!;
     },
 
-    /** Flattens the page to `size`, a band at a time. An `oversampling` above 1 keeps thin strokes at full depth. */
-    flatten(outline: Outline, size: Size, take: (band: Band) => Promise<void>, oversampling = 1) {
+    /** Flattens the page to `size`. An `oversampling` above 1 keeps thin strokes at their full depth. */
+    flatten(outline: Outline, size: Size, breathe: Breathe, oversampling = 1): Promise<Pixels> {
       return disposing(async (own) => {
         const { skia } = graphics;
         const image = await imageFor(oversampling * Math.sqrt(areaOf(size) / areaOf(outline.size)));
@@ -48,16 +45,18 @@ export function photoOf(graphics: Graphics, picture: Picture) {
         const paint = own(skia.Paint());
         paint.setShader(own(image.makeShaderOptions(beyond, beyond, LINEAR, NO_MIPMAPS, toPage)));
 
-        const bandRows = Math.min(size.height, Math.max(24, 2 * Math.round(BAND_PIXELS / size.width / 2)));
-        const bandSize = { width: size.width + 2, height: bandRows + 2 };
-        const canvas = own(skia.Surface.Make(bandSize.width, bandSize.height)).getCanvas();
-        canvas.translate(1, 1);
-        for (let top = 0; top < size.height; top += bandRows) {
+        const { width, height } = size;
+        const data = new Uint8Array(width * height * 4);
+        const bandRows = Math.ceil(BAND_PIXELS / width);
+        const canvas = own(skia.Surface.Make(width, bandRows)).getCanvas();
+        for (let top = 0; top < height; top += bandRows) {
           canvas.clear(Float32Array.of(1, 1, 1, 1));
           canvas.drawPaint(paint);
           canvas.translate(0, -bandRows);
-          await take({ ...readCanvas(canvas, bandSize), top, rows: Math.min(bandRows, size.height - top) });
+          data.set(readCanvas(canvas, { width, height: Math.min(bandRows, height - top) }).data, top * width * 4);
+          await breathe();
         }
+        return { data, width, height };
       });
     },
 

@@ -1,4 +1,6 @@
-import type { EncodedImage, PageRecipe } from "../engine";
+import type { Pixels } from "../../../types/geometry";
+import type { FinishedPage, PageRecipe } from "../engine";
+import { encodeGroup4 } from "../pdf/faxCoding";
 import { encodeBilevelPng } from "./bilevelPng";
 import type { Breathe, Graphics, Size } from "./device";
 import { toneMapFor } from "./filters";
@@ -6,8 +8,10 @@ import type { Lighting } from "./lighting";
 import type { Outline } from "./perspective";
 import type { Photo } from "./photo";
 import { encodeWithin, type JpegTarget } from "./quality";
+import { matchShadowEdges } from "./shadowEdges";
+import { areaOf } from "./sizes";
 import { disposing, encodeJpeg, imageOf } from "./skia";
-import { blankSheet, copyBand, toneRow } from "./toning";
+import { blankSheet, toneRow } from "./toning";
 
 /** `lighting` is null for the original filter. */
 export type Page = { photo: Photo; outline: Outline; recipe: PageRecipe; lighting: Lighting | null };
@@ -15,26 +19,37 @@ export type Page = { photo: Photo; outline: Outline; recipe: PageRecipe; lightin
 /** Without `oneBit`, black and white keeps grey edges, as the saved page has when a screen shrinks it. */
 export type Output = { size: Size; jpeg: JpegTarget; oneBit: boolean };
 
+const SMALL_PAGE_PIXELS = 1_500_000;
+
 export async function renderPage(
   graphics: Graphics,
   { photo, outline, recipe, lighting }: Page,
   { size, jpeg, oneBit }: Output,
   breathe: Breathe
-): Promise<EncodedImage> {
-  const map = lighting && (await toneMapFor(lighting, recipe, breathe));
+): Promise<FinishedPage> {
+  const flat = await photo.flatten(outline, size, breathe);
+  if (!lighting) return jpegOf(graphics, flat, jpeg);
+
+  await matchShadowEdges(flat, lighting, breathe);
+  const map = await toneMapFor(lighting, recipe, breathe);
+  // Shrinking has already averaged the grain away, and small print has little contrast to spare.
+  map.grainy &&= areaOf(size) > SMALL_PAGE_PIXELS;
   const sheet = blankSheet(size, oneBit ? "bits" : recipe.filter === "color" ? "color" : "gray");
-  await photo.flatten(outline, size, async (band) => {
-    if (!map) copyBand(sheet, band);
-    for (let row = 0; map && row < band.rows; row++) {
-      toneRow(sheet, band, row, map);
-      if (row % 8 === 7) await breathe();
-    }
-    await breathe();
-  });
-  if (oneBit) return { ...size, extension: "png", bytes: await encodeBilevelPng(sheet, breathe) };
+  for (let y = 0; y < size.height; y++) {
+    toneRow(sheet, flat, y, map);
+    if ((y & 3) === 0) await breathe();
+  }
+  if (!oneBit) return jpegOf(graphics, { ...size, data: new Uint8Array(sheet.data.buffer) }, jpeg);
+
+  const bytes = await encodeBilevelPng(sheet, breathe);
+  const inPdf = (await encodeGroup4(sheet, bytes.length, breathe)) ?? bytes;
+  return { ...size, extension: "png", bytes, bytesInPdf: inPdf.length };
+}
+
+function jpegOf(graphics: Graphics, pixels: Pixels, target: JpegTarget): Promise<FinishedPage> {
   return disposing(async (own) => {
-    const image = own(imageOf(graphics, { ...size, data: new Uint8Array(sheet.data.buffer) }));
-    const bytes = await encodeWithin(jpeg, (quality) => encodeJpeg(graphics, image, quality));
-    return { ...size, extension: "jpg", bytes };
+    const image = own(imageOf(graphics, pixels));
+    const bytes = await encodeWithin(target, (quality) => encodeJpeg(graphics, image, quality));
+    return { width: pixels.width, height: pixels.height, extension: "jpg", bytes, bytesInPdf: bytes.length };
   });
 }

@@ -1,16 +1,21 @@
+import type { Pixels } from "../../../types/geometry";
+import type { BitRows } from "../pdf/faxCoding";
 import type { Size } from "./device";
 import type { ToneMap } from "./filters";
-import type { Band } from "./photo";
+
 
 /** A page being filled, white to begin with: RGBA, or rows of one bit a pixel laid out as in a PNG. */
-export type Sheet = Size & {
-  format: "color" | "gray" | "bits";
-  data: Uint8Array | Uint8ClampedArray;
-  rowBytes: number;
-};
+export type Sheet = BitRows & { format: "color" | "gray" | "bits" };
 
 /** Makes up for the softness of the lens and of resampling. */
-const SHARPENING = 0.3;
+const SHARPENING = 0.22;
+/** The same step the other way averages a pixel with its four neighbours. */
+const SMOOTHING = -0.2;
+/** On a grainy page, sharpening gives way to smoothing between these output levels. */
+const PRINT_LEVEL = 120;
+const GRAIN_LEVEL = 190;
+/** The harder ink is stretched, the more black print picks up a tint. Tints this weak are dropped. */
+const FALSE_TINT = 0.12;
 
 export function blankSheet({ width, height }: Size, format: Sheet["format"]): Sheet {
   if (format !== "bits")
@@ -22,28 +27,22 @@ export function blankSheet({ width, height }: Size, format: Sheet["format"]): Sh
   return { width, height, format, rowBytes, data };
 }
 
-export function copyBand(sheet: Sheet, { data, width, top, rows }: Band) {
-  for (let row = 0; row < rows; row++) {
-    const start = ((row + 1) * width + 1) * 4;
-    sheet.data.set(data.subarray(start, start + sheet.rowBytes), (top + row) * sheet.rowBytes);
-  }
-}
-
 /**
- * Writes one row of a band through the tone map. This is the one loop over every pixel, and a phone interprets it, so
+ * Writes one row of the flattened page through the tone map. This is the one loop over every pixel, and a phone interprets it, so
  * bare paper, which is most of a page, is passed over after three comparisons.
  */
-export function toneRow(sheet: Sheet, band: Band, row: number, map: ToneMap) {
+export function toneRow(sheet: Sheet, { data }: Pixels, y: number, map: ToneMap) {
   const { data: out, width, rowBytes } = sheet;
-  const { data } = band;
-  const stride = band.width * 4;
-  const y = band.top + row;
+  
+const { grainy } = map;
+  const up = y > 0 ? width * 4 : 0;
+const down = y < sheet.height - 1 ? width * 4 : 0;
   const tones = tonesOfRow(map, ((y + 0.5) * map.height) / sheet.height - 0.5);
   const cellWidth = width / map.width;
   const inColor = sheet.format === "color";
   const inBits = sheet.format === "bits";
   const rowStart = y * rowBytes;
-  let at = (row + 1) * stride + 4;
+  let at = y * width * 4;
 
   // Each run of pixels lies between the centres of two cells.
   for (let cell = -1, x = 0; x < width; cell++) {
@@ -68,22 +67,27 @@ export function toneRow(sheet: Sheet, band: Band, row: number, map: ToneMap) {
     for (; x < end; x++, at += 4) {
       const seen = data[at + 1]!;
       if (seen >= greenWhite && data[at]! >= redWhite && data[at + 2]! >= blueWhite) continue;
-      const around = data[at - 3]! + data[at + 5]! + data[at + 1 - stride]! + data[at + 1 + stride]!;
-      const edge = (4 * seen - around) * SHARPENING;
+      const around = (x > 0 ? data[at - 3]! : seen) + (x < width - 1 ? data[at + 5]! : seen) + data[at + 1 - up]! + data[at + 1 + down]!;
       const along = (x - centre) / cellWidth;
       const less = offset + offsetRise * along;
+      const gain = greenGain + greenRise * along;
+      const grain = grainy ? (((around + seen) / 5) * gain - less - PRINT_LEVEL) / (GRAIN_LEVEL - PRINT_LEVEL) : 0;
+      const edge = (4 * seen - around) * (grain <= 0 ? SHARPENING : grain >= 1 ? SMOOTHING : SHARPENING + (SMOOTHING - SHARPENING) * grain);
       const red = (data[at]! + edge) * (redGain + redRise * along) - less;
-      const green = (seen + edge) * (greenGain + greenRise * along) - less;
+      const green = (seen + edge) * gain - less;
       const blue = (data[at + 2]! + edge) * (blueGain + blueRise * along) - less;
       const gray = (red + 2 * green + blue) / 4;
       if (inBits) {
         if (gray < 128) out[rowStart + 1 + (x >> 3)]! ^= 128 >> (x & 7);
         continue;
       }
+      const tint = inColor ? Math.abs(red - green) + Math.abs(blue - green) : 0;
+      const falseTint = less * FALSE_TINT;
+      const saturation = tint <= falseTint || !inColor ? 0 : tint >= 2 * falseTint ? 1 : tint / falseTint - 1;
       const to = rowStart + x * 4;
-      out[to] = inColor ? red : gray;
-      out[to + 1] = inColor ? green : gray;
-      out[to + 2] = inColor ? blue : gray;
+      out[to] = gray + (red - gray) * saturation;
+      out[to + 1] = gray + (green - gray) * saturation;
+      out[to + 2] = gray + (blue - gray) * saturation;
     }
   }
 }

@@ -4,19 +4,20 @@ import { UserError } from "../../errors";
 import { readStored } from "../../storage/bytes";
 import type { FileStore } from "../../storage/fileStore";
 import type { PdfPlan } from "../engine";
-import { bilevelRowsOf } from "../imaging/bilevelPng";
+import { deflatedRowsOf, inflateRows } from "../imaging/bilevelPng";
 import type { Breathe, Size } from "../imaging/device";
 import { readImageHeader } from "../imaging/imageHeader";
+import { encodeGroup4 } from "./faxCoding";
 import { layOutSheets } from "./sheets";
 import { createTextLayer, decimals, TEXT_FONT } from "./textLayer";
 
-/** Images go in as they are stored, so rebuilding a PDF costs no quality. It carries no dates and no producer. */
+/** Images go in without loss, so rebuilding a PDF costs no quality. It carries no dates and no producer. */
 export async function buildPdf(files: FileStore, { pages, docType, paper }: PdfPlan, breathe: Breathe) {
   const document = await PDFDocument.create({ updateMetadata: false });
   const { context } = document;
   const images: (Size & { ref: PDFRef })[] = [];
   for (const { imageUri } of pages) {
-    images.push(await embedImage(document, await readStored(files, imageUri)));
+    images.push(await embedImage(document, await readStored(files, imageUri), breathe));
     await breathe();
   }
 
@@ -45,19 +46,15 @@ export async function buildPdf(files: FileStore, { pages, docType, paper }: PdfP
   return { bytes, sheets: sheets.length };
 }
 
-async function embedImage(document: PDFDocument, bytes: Uint8Array) {
+async function embedImage(document: PDFDocument, bytes: Uint8Array, breathe: Breathe) {
   const header = readImageHeader(bytes);
-  if (!header || header.format === "other") throw new UserError("This page's image is damaged and can't be read.");
+  const deflated = header?.format === "png" ? deflatedRowsOf(bytes) : null;
+  if (!header || !(deflated || header.format === "jpeg"))
+    throw new UserError("This page's image is damaged and can't be read.");
   const { width, height } = header;
-  const rows = header.format === "png" ? bilevelRowsOf(bytes) : null;
-  if (header.format === "png" && !rows) return { width, height, ref: (await document.embedPng(bytes)).ref };
-  const encoding = rows
-    ? {
-        BitsPerComponent: 1,
-        Filter: "FlateDecode",
-        DecodeParms: { Predictor: 15, BitsPerComponent: 1, Columns: width }
-      }
-    : { BitsPerComponent: 8, Filter: "DCTDecode" };
+  const { contents, ...encoding } = deflated
+    ? await bilevelEncoding(deflated, header, breathe)
+    : { contents: bytes, BitsPerComponent: 8, Filter: "DCTDecode" };
   const dictionary = document.context.obj({
     Type: "XObject",
     Subtype: "Image",
@@ -66,7 +63,18 @@ async function embedImage(document: PDFDocument, bytes: Uint8Array) {
     ColorSpace: header.gray ? "DeviceGray" : "DeviceRGB",
     ...encoding
   });
-  return { width, height, ref: document.context.register(withBulkCopy(PDFRawStream.of(dictionary, rows ?? bytes))) };
+  return { width, height, ref: document.context.register(withBulkCopy(PDFRawStream.of(dictionary, contents))) };
+}
+
+async function bilevelEncoding(deflated: Uint8Array, size: Size, breathe: Breathe) {
+  const rows = await inflateRows(deflated, size, breathe);
+  const fax = rows && (await encodeGroup4(rows, deflated.length, breathe));
+  return {
+    contents: fax ?? deflated,
+    BitsPerComponent: 1,
+    Filter: fax ? "CCITTFaxDecode" : "FlateDecode",
+    DecodeParms: { Columns: size.width, ...(fax ? { K: -1, Rows: size.height } : { Predictor: 15, BitsPerComponent: 1 }) }
+  };
 }
 
 /** pdf-lib copies a stream a byte at a time, which would hold a phone for a second on a long scan. */
