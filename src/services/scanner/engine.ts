@@ -44,7 +44,7 @@ export type ScanEngine = {
   detect(files: FileStore, sourceUri: string): Promise<Quad | null>;
   /** The page as it will be saved, at most `longSide` pixels long, as a JPEG. */
   preview(files: FileStore, recipe: PageRecipe, longSide: number, signal?: AbortSignal): Promise<EncodedImage>;
-  
+
   finish(files: FileStore, recipe: PageRecipe, quality: ScanQuality, signal?: AbortSignal): Promise<FinishedPage>;
   /** Any stored image as a JPEG of at most `longSide`. */
   thumbnail(files: FileStore, imageUri: string, longSide: number): Promise<EncodedImage>;

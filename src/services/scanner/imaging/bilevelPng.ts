@@ -48,7 +48,10 @@ export async function inflateRows(deflated: Uint8Array, { width, height }: Size,
   const parts: Uint8Array[] = [];
   const unzlib = new Unzlib((part) => parts.push(part));
   for (let start = 0; start < deflated.length; start += DEFLATED_SLICE_BYTES) {
-    unzlib.push(deflated.subarray(start, start + DEFLATED_SLICE_BYTES), start + DEFLATED_SLICE_BYTES >= deflated.length);
+    unzlib.push(
+      deflated.subarray(start, start + DEFLATED_SLICE_BYTES),
+      start + DEFLATED_SLICE_BYTES >= deflated.length
+    );
     await breathe();
   }
   const rows: BitRows = { data: joined(parts), width, height, rowBytes: 1 + Math.ceil(width / 8) };

@@ -32,8 +32,10 @@ export function findFringe({ width, height }: Grid, darkest: Int32Array, light: 
     });
     // A shadow crossing the edge breaks a sliver for a cell or two.
     for (let position = 1; position < length - 2; position++)
-      if (depths[position - 1] && !depths[position] && depths[position - 1]! <= 3) depths[position] = Math.min(depths[position - 1]!, Math.max(...depths.slice(position + 1, position + 4)));
-    for (let from = 0, to = 0; from < length; from = ++to) { while (depths[to]) to++;
+      if (depths[position - 1] && !depths[position] && depths[position - 1]! <= 3)
+        depths[position] = Math.min(depths[position - 1]!, Math.max(...depths.slice(position + 1, position + 4)));
+    for (let from = 0, to = 0; from < length; from = ++to) {
+      while (depths[to]) to++;
       const isSliver = to - from >= length * SHORTEST_SLIVER || from <= deepest || to >= length - deepest;
       for (let position = from; position < to; position++) {
         const depth = isSliver || depths[position] === 1 ? depths[position]! : 0;

@@ -77,7 +77,8 @@ export async function fillGaps(grid: Grid, colors: Int32Array, known: Int32Array
     for (let x = 0, cell = y * width; x < width; x++, cell++) {
       if (!known[cell]) continue;
       const parent = (y >> 1) * half.width + (x >> 1);
-      if (colors[cell]! > coarse[parent]!) coarse[parent] = colors[cell]!;
+      // Neighbours differ little, so any one of the four stands for them.
+coarse[parent] = colors[cell]!;
       coarseKnown[parent] = 1;
     }
     if ((y & 31) === 0) await breathe();

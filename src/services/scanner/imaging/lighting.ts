@@ -26,7 +26,7 @@ export type Lighting = Size & {
   brim: Uint8Array;
   /** 1 on slivers of the desk. */
   fringe: Uint8Array;
-shadowEdges: ShadowEdge[];
+  shadowEdges: ShadowEdge[];
 };
 
 const CELLS = 64_000;
@@ -49,11 +49,11 @@ export async function measureLighting(photo: Photo, outline: Outline, breathe: B
     height: grid.height,
     light,
     ground,
-brim: relief.brim,
-paper: paper ?? new Int32Array(bare.length),
+    brim: relief.brim,
+    paper: paper ?? new Int32Array(bare.length),
     ...(await measureInk(grid, darkest, ground)),
     shadowEdges: paper ? await findShadowEdges(grid, bare, ground, paper) : [],
-fringe: outline.cropped && paper ? findFringe(grid, darkest, light) : new Uint8Array(bare.length)
+    fringe: outline.cropped && paper ? findFringe(grid, darkest, light) : new Uint8Array(bare.length)
   };
 }
 

@@ -14,7 +14,7 @@ const COLDEST_PAPER = -0.5;
 
 /** 1 where a cell of `ground`, the page without its text, is paper. Null when the page shows little or none. */
 export async function findPaper(grid: Grid, relief: Relief) {
-const { ground, smooth } = relief;
+  const { ground, smooth } = relief;
   const areas = (await regionsOf(grid, smooth.slice()))
     .filter(({ cells }) => cells.length >= ground.length * SMALLEST_SHADOW)
     .map((region) => ({ ...region, ...meanTone(ground, region.cells) }))
@@ -111,4 +111,3 @@ async function surroundsLighterPrint(grid: Grid, ground: Int32Array, area: Area)
   }
   return lighterCells > area.cells.length * 0.015;
 }
-

@@ -3,7 +3,6 @@ import type { BitRows } from "../pdf/faxCoding";
 import type { Size } from "./device";
 import type { ToneMap } from "./filters";
 
-
 /** A page being filled, white to begin with: RGBA, or rows of one bit a pixel laid out as in a PNG. */
 export type Sheet = BitRows & { format: "color" | "gray" | "bits" };
 
@@ -33,10 +32,10 @@ export function blankSheet({ width, height }: Size, format: Sheet["format"]): Sh
  */
 export function toneRow(sheet: Sheet, { data }: Pixels, y: number, map: ToneMap) {
   const { data: out, width, rowBytes } = sheet;
-  
-const { grainy } = map;
+
+  const { grainy } = map;
   const up = y > 0 ? width * 4 : 0;
-const down = y < sheet.height - 1 ? width * 4 : 0;
+  const down = y < sheet.height - 1 ? width * 4 : 0;
   const tones = tonesOfRow(map, ((y + 0.5) * map.height) / sheet.height - 0.5);
   const cellWidth = width / map.width;
   const inColor = sheet.format === "color";
@@ -67,12 +66,18 @@ const down = y < sheet.height - 1 ? width * 4 : 0;
     for (; x < end; x++, at += 4) {
       const seen = data[at + 1]!;
       if (seen >= greenWhite && data[at]! >= redWhite && data[at + 2]! >= blueWhite) continue;
-      const around = (x > 0 ? data[at - 3]! : seen) + (x < width - 1 ? data[at + 5]! : seen) + data[at + 1 - up]! + data[at + 1 + down]!;
+      const around =
+        (x > 0 ? data[at - 3]! : seen) +
+        (x < width - 1 ? data[at + 5]! : seen) +
+        data[at + 1 - up]! +
+        data[at + 1 + down]!;
       const along = (x - centre) / cellWidth;
       const less = offset + offsetRise * along;
       const gain = greenGain + greenRise * along;
       const grain = grainy ? (((around + seen) / 5) * gain - less - PRINT_LEVEL) / (GRAIN_LEVEL - PRINT_LEVEL) : 0;
-      const edge = (4 * seen - around) * (grain <= 0 ? SHARPENING : grain >= 1 ? SMOOTHING : SHARPENING + (SMOOTHING - SHARPENING) * grain);
+      const edge =
+        (4 * seen - around) *
+        (grain <= 0 ? SHARPENING : grain >= 1 ? SMOOTHING : SHARPENING + (SMOOTHING - SHARPENING) * grain);
       const red = (data[at]! + edge) * (redGain + redRise * along) - less;
       const green = (seen + edge) * gain - less;
       const blue = (data[at + 2]! + edge) * (blueGain + blueRise * along) - less;

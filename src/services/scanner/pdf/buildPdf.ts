@@ -73,7 +73,10 @@ async function bilevelEncoding(deflated: Uint8Array, size: Size, breathe: Breath
     contents: fax ?? deflated,
     BitsPerComponent: 1,
     Filter: fax ? "CCITTFaxDecode" : "FlateDecode",
-    DecodeParms: { Columns: size.width, ...(fax ? { K: -1, Rows: size.height } : { Predictor: 15, BitsPerComponent: 1 }) }
+    DecodeParms: {
+      Columns: size.width,
+      ...(fax ? { K: -1, Rows: size.height } : { Predictor: 15, BitsPerComponent: 1 })
+    }
   };
 }
 

@@ -31,7 +31,7 @@ export async function encodeGroup4(rows: BitRows, maxBytes: number, breathe: Bre
   function put(code: number) {
     const bits = 31 - Math.clz32(code);
     pending = (pending << bits) | (code ^ (1 << bits));
-    for (pendingBits += bits; pendingBits >= 8; ) out[length++] = pending >> (pendingBits -= 8);
+    for (pendingBits += bits; pendingBits >= 8;) out[length++] = pending >> (pendingBits -= 8);
   }
 
   function putRun(run: number, codes: number[]) {
@@ -44,7 +44,7 @@ export async function encodeGroup4(rows: BitRows, maxBytes: number, breathe: Bre
   for (let y = 0; y < height && length <= maxBytes; y++) {
     // Changes at even indexes are to black.
     const changes = changesIn(rows, y);
-    for (let position = -1, next = 0, reference = 0; position < width; ) {
+    for (let position = -1, next = 0, reference = 0; position < width;) {
       while (reference > 0 && above[reference - 1]! > position) reference--;
       while (above[reference]! <= position || (reference & 1) !== (next & 1)) reference++;
       const change = changes[next]!;
@@ -87,5 +87,8 @@ function changesIn({ data, width, rowBytes }: BitRows, y: number) {
 }
 
 function codesOf(hexCodes: string) {
-  return hexCodes.trim().split(/\s+/).map((code) => parseInt(code, 16));
+  return hexCodes
+    .trim()
+    .split(/\s+/)
+    .map((code) => parseInt(code, 16));
 }
