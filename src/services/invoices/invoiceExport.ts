@@ -9,10 +9,10 @@ import { withNewFiles } from "../storage/newFiles";
 import { requireInvoice } from "./invoiceChanges";
 import { invoiceHtml } from "./invoiceHtml";
 import { getSender } from "./invoiceQueries";
-import type { Paper, PrintedPdf, Printer } from "./printer";
+import type { PrintedPdf, Printer } from "./printer";
 
 const MIME = "application/pdf";
-const PAPERS: Record<"a4" | "letter", Paper> = {
+const PAPERS = {
   a4: { width: 595, height: 842, margin: 48 },
   letter: { width: 612, height: 792, margin: 48 }
 };

@@ -4,6 +4,9 @@ import { plainDigits, readDecimal, withLocalMark, type Reading } from "./decimal
 
 type Options = { locale?: string; allowZero?: boolean };
 
+/** A number and the text on each side. The dot of "Rs.50" ends a word, while that of "$.50" is a decimal point. */
+const LABELLED_NUMBER = /^(\D*\p{L}\.|\D*?) ?([.,]?\d(?:.*\d)?[.,]?)(\D*)$/u;
+
 /** "$", "R$" or "€", or a common abbreviation. Never "¢" or "k", which change what the number means. */
 const SIGN = /^(?:[a-z]{0,3}(?!¢)\p{Sc}|(?:rs|rp|rm|r|kr|fr|ft|zł|kč|lei|tl|руб|грн|円|元|원)\.?)$/iu;
 
@@ -12,15 +15,16 @@ const formats = new Map<string, Intl.NumberFormat>();
 /** 0.01 to 999,999,999.99, as near as the currency's decimals allow. */
 export function amountRange(currency: string) {
   const decimals = decimalsOf(currency);
-  return decimals === 0 ? { min: 1, max: 999_999_999 } : scaled(10 ** (decimals - 2));
+  if (decimals === 0) return { min: 1, max: 999_999_999 };
+  const hundredth = 10 ** (decimals - 2);
+  return { min: hundredth, max: 99_999_999_999 * hundredth };
 }
 
 export function parseAmount(typed: string, currency: string, { locale, allowZero = false }: Options = {}): Reading {
   const text = plainDigits(typed);
   if (text === "") return { problem: "Enter an amount." };
-  const [, before = "", number = text, after = ""] =
-    /^([^\d]*?[^\d\s.,](?:\.(?=\s))?)?\s*([.,]?\d(?:.*\d)?[.,]?)\s*(\D*)$/.exec(detachAbbreviation(text)) ?? [];
-  const labels = [before, after].filter(Boolean);
+  const [, before = "", number = text, after = ""] = LABELLED_NUMBER.exec(text) ?? [];
+  const labels = [before.trim(), after.trim()].filter(Boolean);
   const foreign = labels
     .map((label) => label.toUpperCase())
     .find((code) => code !== currency && currencyCodes.includes(code));
@@ -51,15 +55,6 @@ export function editableAmount(minor: number, currency: string, locale?: string)
   const decimals = decimalsOf(currency);
   const digits = String(minor).padStart(decimals + 1, "0");
   return decimals === 0 ? digits : withLocalMark(`${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`, locale);
-}
-
-function scaled(perHundredth: number) {
-  return { min: perHundredth, max: 99_999_999_999 * perHundredth };
-}
-
-/** The dot of "Rs.12" ends a word, while that of "$.50" is a decimal point. */
-function detachAbbreviation(text: string) {
-  return text.replace(/^(\p{L}{1,3}\.)(?=\d)/u, (word) => (/^[a-z]{3}\.$/i.test(word) ? word : `${word} `));
 }
 
 function isLabelOf(currency: string, label: string, locale?: string) {

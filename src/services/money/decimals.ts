@@ -43,7 +43,8 @@ export function withLocalMark(plain: string, locale?: string) {
 /** Western digits, marks and spaces, with no direction marks. */
 export function plainDigits(text: string) {
   return text
-    .normalize("NFKC")
+    .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize("NFKC"))
+    .replace(/\s/g, " ")
     .replace(/[\u061c\u200e\u200f]/g, "")
     .replace(/[\u0660-\u17e9]/g, (character) => {
       const code = character.charCodeAt(0);
