@@ -1,8 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import type { NoteEditing } from "../../hooks/notes/useNoteEditor";
 import { locator } from "../../platform/location";
-import { FIX_WAIT_SECONDS, locate } from "../../services/notes/locating";
+import { locate } from "../../services/notes/locating";
 import { positionLabels } from "../../services/notes/noteLabels";
 import { Button } from "../Button";
 import { Card } from "../Card";
@@ -13,13 +14,15 @@ import { PermissionNotice } from "../PermissionNotice";
 import { Text } from "../Text";
 
 export function PlaceFields({ editor }: { editor: NoteEditing }) {
+  const navigation = useNavigation();
   const [phase, setPhase] = useState<"idle" | "locating" | "denied" | "unavailable">("idle");
   const { position } = editor.values;
 
   async function findPosition() {
     setPhase("locating");
     const found = await locate(locator).catch(() => "unavailable" as const);
-    if (typeof found !== "string") editor.change({ position: found });
+    // A fix that arrives after the note was closed would save its old text over any newer edit.
+    if (typeof found !== "string" && navigation.isFocused()) editor.change({ position: found });
     setPhase(typeof found === "string" ? found : "idle");
   }
 
@@ -52,7 +55,9 @@ export function PlaceFields({ editor }: { editor: NoteEditing }) {
       )}
       {phase === "unavailable" && (
         <ErrorText>
-          {`Your location wasn't found within ${FIX_WAIT_SECONDS} seconds. Check that location is switched on, or save with just the name of the place.`}
+          {
+            "Your location couldn't be found. Check that location is switched on, or save with just the name of the place."
+          }
         </ErrorText>
       )}
       {phase === "denied" && (
