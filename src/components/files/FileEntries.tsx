@@ -40,7 +40,7 @@ export function FileRow({ entry: { file, matchedLine }, today }: { entry: FileEn
   );
 }
 
-export function FileTile({ entry: { file, matchedLine }, today }: { entry: FileEntry; today: string }) {
+export function FileTile({ entry: { file, matchedLine } }: { entry: FileEntry }) {
   return (
     <Card style={styles.tile}>
       <Touchable onPress={useOpenFile(file)} style={styles.opener}>
@@ -51,7 +51,7 @@ export function FileTile({ entry: { file, matchedLine }, today }: { entry: FileE
       </Touchable>
       <Inline style={styles.foot}>
         <Text variant="caption" numberOfLines={2} style={[styles.words, styles.caption]}>
-          {matchedLine ? `“${matchedLine}”` : fileCaption(file, today)}
+          {matchedLine ? `“${matchedLine}”` : fileCaption(file)}
         </Text>
         <FileMenuButton file={file} />
       </Inline>

@@ -10,12 +10,12 @@ import type { StoredFile } from "../../services/database/schema";
 import type { NoteInput } from "../../services/notes/noteInput";
 import { TYPE_NAMES } from "../../services/notes/noteLabels";
 import { tintOf } from "../../theme/colors";
-import { fonts, space } from "../../theme/metrics";
+import { fonts } from "../../theme/metrics";
 import { Button, IconButton } from "../Button";
-import { Card } from "../Card";
 import { ColorChoice } from "../ColorChoice";
 import { Field } from "../Field";
 import { FolderSelect } from "../files/FolderSelect";
+import { Stack } from "../Layout";
 import { Page } from "../Page";
 import { Toggle } from "../Toggle";
 import { CategorySelect } from "./CategorySelect";
@@ -89,10 +89,10 @@ export function NoteEditor({ id, initial, isNew, isStored, recording }: Props) {
         <FolderSelect scope="notes" {...editor.field("folderId")} />
         <CategorySelect {...editor.field("categoryId")} />
       </Pair>
-      <Card style={styles.switches}>
+      <Stack gap="sm">
         <Toggle label="Pin to the top" {...editor.field("pinned")} />
         <NoteReminder {...editor.field("reminderAt")} />
-      </Card>
+      </Stack>
     </Page>
   );
 }
@@ -103,6 +103,5 @@ const growsWithText = Platform.OS === "web" && ({ fieldSizing: "content" } as Te
 const styles = StyleSheet.create({
   title: { fontFamily: fonts.serif, fontSize: 19 },
   body: { lineHeight: 23 },
-  tall: { minHeight: 200 },
-  switches: { gap: space.sm, paddingVertical: space.md }
+  tall: { minHeight: 200 }
 });

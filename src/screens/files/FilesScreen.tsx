@@ -13,11 +13,12 @@ import { showNotice } from "../../hooks/feedback";
 import { askForNewFolder } from "../../hooks/files/folderActions";
 import { useColumns } from "../../hooks/files/useColumns";
 import { useFileImport } from "../../hooks/files/useFileImport";
+import { useScrollReset } from "../../hooks/files/useScrollReset";
 import { useToday } from "../../hooks/useClock";
 import { useCore } from "../../hooks/useCore";
 import { usePagedQuery, useQuery } from "../../hooks/useQuery";
 import type { ScreenProps } from "../../navigation/routes";
-import { browseFiles } from "../../services/files/browseFiles";
+import { browseFiles, type FileEntry, type FolderEntry } from "../../services/files/browseFiles";
 import { storageUsed } from "../../services/files/fileQueries";
 import { pathLabel } from "../../services/folders/folderTree";
 import { countOf, formatBytes, joinCaption } from "../../services/text";
@@ -29,6 +30,7 @@ export function FilesScreen({ navigation, route }: ScreenProps<"Files">) {
   const [query, setQuery] = useState("");
   const [adding, setAdding] = useState(false);
   const listing = usePagedQuery(browseFiles, { folderId, query });
+  const list = useScrollReset<FileEntry | FolderEntry>(query);
   const used = useQuery(storageUsed).data;
   const columns = useColumns("filesLayout");
   const { importing, pickAndImport } = useFileImport();
@@ -69,7 +71,8 @@ export function FilesScreen({ navigation, route }: ScreenProps<"Files">) {
       <Loaded query={listing}>
         {({ entries, searching }) => (
           <List
-            key={columns}
+            key={String(columns > 1)}
+            ref={list}
             items={entries}
             numColumns={columns}
             getItemType={(entry) => entry.type}

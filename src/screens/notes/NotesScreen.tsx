@@ -12,11 +12,13 @@ import { NoteFilters } from "../../components/notes/NoteFilters";
 import { Page } from "../../components/Page";
 import { SectionTitle } from "../../components/Section";
 import { useColumns } from "../../hooks/files/useColumns";
+import { useScrollReset } from "../../hooks/files/useScrollReset";
 import { useToday } from "../../hooks/useClock";
 import { usePagedQuery, useQuery } from "../../hooks/useQuery";
+import { longDayLabel } from "../../services/dateLabels";
 import { listFolders } from "../../services/folders/folderTree";
 import type { NoteType } from "../../services/notes/noteInput";
-import { listCategories, listNotes, type NoteFilter } from "../../services/notes/noteQueries";
+import { listCategories, listNotes, type NoteFilter, type NoteSummary } from "../../services/notes/noteQueries";
 
 export function NotesScreen() {
   const navigation = useNavigation();
@@ -32,6 +34,7 @@ export function NotesScreen() {
     categoryId: unlessDeleted(chosen.categoryId, categories)
   };
   const listing = usePagedQuery(listNotes, filter);
+  const list = useScrollReset<NoteSummary>(filter);
   const { folderId, categoryId } = filter;
 
   function create(type: NoteType) {
@@ -64,6 +67,7 @@ export function NotesScreen() {
 
   return (
     <Page
+      eyebrow={longDayLabel(today)}
       title="Notes"
       subtitle="Thoughts, voices and places."
       scroll={false}
@@ -88,7 +92,8 @@ export function NotesScreen() {
       <Loaded query={listing}>
         {({ notes, approximate }) => (
           <List
-            key={columns}
+            key={String(columns > 1)}
+            ref={list}
             items={notes}
             masonry={columns > 1}
             numColumns={columns}

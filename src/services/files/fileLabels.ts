@@ -16,13 +16,14 @@ export function mediumOf({ uri, mime }: Pick<StoredFile, "uri" | "mime">): Mediu
   return mime.startsWith("audio/") || /^(m4a|mp3|wav|aac|ogg|opus|flac)$/.test(extension) ? "audio" : "other";
 }
 
-export function fileCaption(file: StoredFile, today: string) {
+/** With the date too, when `today` is given. */
+export function fileCaption(file: StoredFile, today?: string) {
   return joinCaption(
     kindLabel(file),
     file.pageCount !== null && countOf(file.pageCount, "page"),
     file.durationMs !== null && durationLabel(file.durationMs),
     formatBytes(file.sizeBytes),
-    dayLabel(dayOf(new Date(file.createdAt)), today)
+    today && dayLabel(dayOf(new Date(file.createdAt)), today)
   );
 }
 

@@ -1,9 +1,11 @@
 import { eq } from "drizzle-orm";
 
 import type { Core } from "../core";
-import { notes, taskAttachments } from "../database/schema";
+import { invoices, moneyEntries, notes, taskAttachments } from "../database/schema";
 
 const LINKS = [
+  { column: moneyEntries.receiptFileId, role: "the receipt of", one: "a money entry", many: "money entries" },
+  { column: invoices.pdfFileId, role: "the PDF of", one: "an invoice", many: "invoices" },
   { column: notes.audioFileId, role: "the recording of", one: "a voice note", many: "voice notes" },
   { column: taskAttachments.fileId, role: "attached to", one: "a task", many: "tasks" }
 ];

@@ -12,7 +12,8 @@ export function headlineOf({ type, title, placeLabel, excerpt }: NoteSummary) {
     .map((line) => line.trim())
     .filter(Boolean);
   const heading = title || placeLabel || lines.shift() || TYPE_NAMES[type];
-  return { heading, preview: lines.join(" ") };
+  // Around a search match, line breaks could push the word out of sight.
+  return { heading, preview: lines.join(excerpt.startsWith("…") ? " " : "\n") };
 }
 
 export function changedLabel({ updatedAt }: NoteSummary, today: string) {

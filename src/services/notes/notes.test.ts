@@ -51,7 +51,7 @@ test("a note needs words, a recording or a position, and keeps to its limits", a
   await write(core, { type: "location", position: { lat: 1, lng: 2, accuracyM: null } });
   await write(core, { body: "\nShopping\nmilk\neggs" });
   expect((await latestNotes(core, 5)).map(headlineOf)).toEqual([
-    { heading: "Shopping", preview: "milk eggs" },
+    { heading: "Shopping", preview: "milk\neggs" },
     { heading: "Location note", preview: "" },
     { heading: "Car park", preview: "" }
   ]);
