@@ -1,4 +1,4 @@
-import type { Pixels, Quad, TextLine } from "../../types/geometry";
+import type { Quad, TextLine } from "../../types/geometry";
 import type { FileStore, PickedFile } from "../storage/fileStore";
 import type { AddFile } from "../storage/newFiles";
 
@@ -48,8 +48,7 @@ export type ScanEngine = {
   finish(files: FileStore, recipe: PageRecipe, quality: ScanQuality, signal?: AbortSignal): Promise<FinishedPage>;
   /** Any stored image as a JPEG of at most `longSide`. */
   thumbnail(files: FileStore, imageUri: string, longSide: number): Promise<EncodedImage>;
-  /** Any stored image, at most `longSide` pixels long. */
-  pixelsOf(files: FileStore, imageUri: string, longSide: number): Promise<Pixels>;
+  
   /** `sheets` is the PDF's page count: two sides of an ID card share one. */
   buildPdf(files: FileStore, plan: PdfPlan): Promise<{ bytes: Uint8Array; sheets: number }>;
 };

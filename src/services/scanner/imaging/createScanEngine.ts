@@ -18,7 +18,8 @@ const REMEMBERED_LIGHTINGS = 4;
 export function createScanEngine(device: ImagingDevice): ScanEngine {
   const forScreen = createLane(device);
   const inBackground = createLane(device);
-  const lightings = new Map<string, Lighting>();
+  const forThumbnails = createLane(device);
+const lightings = new Map<string, Lighting>();
 
   async function pageOf(photo: Photo, recipe: PageRecipe, breathe: Breathe): Promise<Page> {
     const outline = outlineOf(photo, recipe);
@@ -65,15 +66,11 @@ export function createScanEngine(device: ImagingDevice): ScanEngine {
         return renderPage(device, page, { ...target, oneBit: recipe.filter === "bw" }, breathe);
       }, signal),
 
-    thumbnail: (files, imageUri, longSide) =>
-      inBackground(async ({ open }) => {
+    thumbnail: (files, imageUri, longSide) => forThumbnails(async ({ open }) => {
         const photo = await open(files, imageUri);
         const size = withinLongSide(photo, longSide);
         return { ...size, extension: "jpg", bytes: await photo.jpegAt(size, SCREEN_JPEG.quality) };
       }),
-
-    pixelsOf: (files, imageUri, longSide) =>
-      inBackground(async ({ open }) => (await open(files, imageUri)).pixelsAt(longSide)),
 
     buildPdf: (files, plan) => buildPdf(files, plan, cancellablePacer(plan.signal))
   };

@@ -4,7 +4,7 @@ import type { Pixels, Quad } from "../../../types/geometry";
 import type { Breathe, Graphics, Picture, Size } from "./device";
 import { inverse, squareToQuad, type Outline } from "./perspective";
 import { areaOf, scaled, withinLongSide } from "./sizes";
-import { CLAMP, DECAL, disposing, LINEAR, NO_MIPMAPS, readCanvas, readImage, sizeOf } from "./skia";
+import { CLAMP, disposing, LINEAR, NO_MIPMAPS, readCanvas, readImage, REPLACE, sizeOf } from "./skia";
 
 export type Photo = ReturnType<typeof photoOf>;
 
@@ -40,19 +40,25 @@ export function photoOf(graphics: Graphics, picture: Picture) {
       return disposing(async (own) => {
         const { skia } = graphics;
         const image = await imageFor(oversampling * Math.sqrt(areaOf(size) / areaOf(outline.size)));
-        const beyond = outline.cropped ? DECAL : CLAMP;
+        
         const toPage = own(skia.Matrix(imageToPage(outline.quad, picture, sizeOf(image), size)));
         const paint = own(skia.Paint());
-        paint.setShader(own(image.makeShaderOptions(beyond, beyond, LINEAR, NO_MIPMAPS, toPage)));
+        // Skia's fastest path on a CPU: any other tile mode is five times slower.
+paint.setShader(own(image.makeShaderOptions(CLAMP, CLAMP, LINEAR, NO_MIPMAPS)));
+paint.setBlendMode(REPLACE);
 
         const { width, height } = size;
         const data = new Uint8Array(width * height * 4);
         const bandRows = Math.ceil(BAND_PIXELS / width);
         const canvas = own(skia.Surface.Make(width, bandRows)).getCanvas();
         for (let top = 0; top < height; top += bandRows) {
-          canvas.clear(Float32Array.of(1, 1, 1, 1));
-          canvas.drawPaint(paint);
-          canvas.translate(0, -bandRows);
+          // White shows where a corner of the page was out of frame.
+canvas.clear(Float32Array.of(1, 1, 1, 1));
+canvas.save();
+canvas.translate(0, -top);
+canvas.concat(toPage);
+canvas.drawRect({ x: 0, y: 0, ...sizeOf(image) }, paint);
+canvas.restore();
           data.set(readCanvas(canvas, { width, height: Math.min(bandRows, height - top) }).data, top * width * 4);
           await breathe();
         }

@@ -5,7 +5,7 @@ import type { Graphics, Picture, Size } from "./device";
 
 // Skia's enums, by value: importing them would load its React bindings.
 export const CLAMP = 0;
-export const DECAL = 3;
+export const REPLACE = 1;
 export const LINEAR = 1;
 export const NO_MIPMAPS = 0;
 const NEAREST_MIPMAP = 1;
