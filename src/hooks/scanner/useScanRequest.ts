@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 
-import type { DocType } from "../../services/database/schema";
+import type { DocType } from "../../services/scanner/engine";
 import { useCore } from "../useCore";
 
 type Wish = { docType?: DocType; folderId?: string | null };

@@ -1,0 +1,55 @@
+import { useRef } from "react";
+import { ScrollView, View } from "react-native";
+
+import { themedStyles } from "../../hooks/useColors";
+import type { DraftPage } from "../../services/database/schema";
+import { radius, space } from "../../theme/metrics";
+import { Touchable } from "../Touchable";
+import { PageTile, tileLabel } from "./PageTile";
+
+const TILE = { width: 46, height: 60 };
+
+export function Shutter({ disabled, onPress }: { disabled: boolean; onPress(): unknown }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label="Take photo" disabled={disabled} onPress={onPress} style={styles.ring}>
+      <View style={styles.disc} />
+    </Touchable>
+  );
+}
+
+/** The pages so far, with the newest kept in view. */
+export function PageStrip({ pages, onOpen }: { pages: DraftPage[]; onOpen(page: DraftPage): unknown }) {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      style={styles.strip}
+      contentContainerStyle={styles.tiles}
+    >
+      {pages.map((page, index) => (
+        <Touchable key={page.id} aria-label={tileLabel(page, index)} onPress={() => onOpen(page)}>
+          <PageTile page={page} index={index} size={TILE} />
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  ring: {
+    width: 76,
+    height: 76,
+    padding: 4,
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.accentText
+  },
+  disc: { flex: 1, borderRadius: radius.pill, backgroundColor: colors.accentFill },
+  strip: { flex: 1 },
+  tiles: { gap: space.sm }
+}));
