@@ -27,7 +27,7 @@ export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {
     async takePhoto() {
       const picture = await view.current?.takePictureAsync({ quality: 0.92 });
       if (!picture) throw new Error("The camera gave no picture.");
-      return pickedFromUri(picture.uri, "The photo", "image/jpeg");
+      return pickedFromUri(picture.uri, "Camera photo", "image/jpeg");
     }
   }));
 

@@ -42,7 +42,7 @@ export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {
       if (!video.current) throw new Error("The camera gave no picture.");
       const canvas = new OffscreenCanvas(video.current.videoWidth, video.current.videoHeight);
       canvas.getContext("2d")?.drawImage(video.current, 0, 0);
-      return pickedFromBlob(await canvas.convertToBlob({ type: "image/jpeg", quality: 0.92 }), "The photo");
+      return pickedFromBlob(await canvas.convertToBlob({ type: "image/jpeg", quality: 0.92 }), "Camera photo");
     }
   }));
 

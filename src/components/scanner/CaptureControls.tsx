@@ -19,7 +19,7 @@ export function Shutter({ disabled, onPress }: { disabled: boolean; onPress(): u
 }
 
 /** The pages so far, with the newest kept in view. */
-export function PageStrip({ pages, onOpen }: { pages: DraftPage[]; onOpen(page: DraftPage): unknown }) {
+export function PageStrip({ pages, onOpen }: { pages: DraftPage[]; onOpen(index: number): unknown }) {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   return (
@@ -32,7 +32,7 @@ export function PageStrip({ pages, onOpen }: { pages: DraftPage[]; onOpen(page: 
       contentContainerStyle={styles.tiles}
     >
       {pages.map((page, index) => (
-        <Touchable key={page.id} aria-label={tileLabel(page, index)} onPress={() => onOpen(page)}>
+        <Touchable key={page.id} aria-label={tileLabel(page, index)} onPress={() => onOpen(index)}>
           <PageTile page={page} index={index} size={TILE} />
         </Touchable>
       ))}

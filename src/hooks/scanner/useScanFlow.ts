@@ -34,10 +34,10 @@ export function useScanFlow(draftId: string | undefined) {
 
   return {
     /** Goes back when that screen is the one underneath, so that the stack never grows in circles. */
-    goTo(name: "Scanner" | "ScanReview", params: { pageId?: string } = {}) {
+    goTo(name: "Scanner" | "ScanReview", pageIndex?: number) {
       const below = routesUpTo(navigation, key).at(-2);
       const isBelow = below?.name === name && below.params?.draftId === draftId;
-      const next = { draftId, ...params };
+      const next = { draftId, ...(pageIndex !== undefined && { page: String(pageIndex + 1) }) };
       navigation.dispatch(isBelow ? StackActions.popTo(name, next, { merge: true }) : StackActions.push(name, next));
     },
 

@@ -10,7 +10,8 @@ import type { RouteTable } from "../routeTable";
 export type ScannerParams = {
   /** `replacing` is a page to retake. `request` ties the scan to the form that asked for it. */
   Scanner: { draftId?: string; docType?: DocType; folderId?: string; replacing?: string; request?: string } | undefined;
-  ScanReview: { draftId: string; pageId?: string };
+  /** `page` counts from 1. */
+  ScanReview: { draftId: string; page?: string };
   ScanCrop: { draftId: string; pageId: string };
   ScanArrange: { draftId: string; pageId?: string };
   Scan: { id: string };

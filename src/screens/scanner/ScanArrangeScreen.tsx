@@ -57,7 +57,7 @@ export function ScanArrangeScreen({ navigation, route }: ScreenProps<"ScanArrang
             disabled={pages.length === 1}
             onPress={() => deletePage(core, selected, index)}
           />
-          <Button label="Done" onPress={() => flow.goTo("ScanReview", { pageId: selected.id })} style={styles.done} />
+          <Button label="Done" onPress={() => flow.goTo("ScanReview", index)} style={styles.done} />
         </Inline>
       }
     >

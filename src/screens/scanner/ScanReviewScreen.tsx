@@ -34,13 +34,14 @@ import { hasPreview, isFinished, nameOf, readDraft, type Draft } from "../../ser
 import { space } from "../../theme/metrics";
 
 export function ScanReviewScreen({ navigation, route }: ScreenProps<"ScanReview">) {
-  const { draftId = "", pageId } = route.params ?? {};
+  const { draftId = "", page: number } = route.params ?? {};
   const core = useCore();
   const colors = useColors();
   const query = useQuery(readDraft, draftId);
   const draft = query.data;
   const pages = draft?.pages ?? [];
-  const [index, setIndex] = usePlaceAmong(pages, pageId);
+  const index = Math.max(0, Math.min(pages.length, Math.trunc(Number(number)) || 1) - 1);
+  const setIndex = (next: number) => navigation.setParams({ page: String(next + 1) });
   const page = pages[index];
   const flow = useScanFlow(draftId);
   const saving = useSaveScan(flow.finish);
@@ -185,16 +186,6 @@ export function ScanReviewScreen({ navigation, route }: ScreenProps<"ScanReview"
 /** Once it is ready, the very picture that will be saved. */
 function pictureOf(draft: Draft, page: DraftPage) {
   return isFinished(draft, page) ? page.imageUri : page.previewUri;
-}
-
-/** Stays on a page while it is moved, goes to its neighbour when it is deleted, and goes where the route asks. */
-function usePlaceAmong(pages: DraftPage[], asked: string | undefined) {
-  const [place, setPlace] = useState({ asked, id: asked, index: 0 });
-  if (place.asked !== asked) setPlace({ ...place, asked, id: asked ?? place.id });
-  const found = pages.findIndex((page) => page.id === place.id);
-  const index = found < 0 ? Math.max(0, Math.min(place.index, pages.length - 1)) : found;
-  if (found >= 0 && found !== place.index) setPlace({ ...place, index: found });
-  return [index, (next: number) => setPlace({ asked, id: pages[next]?.id, index: next })] as const;
 }
 
 const styles = StyleSheet.create({

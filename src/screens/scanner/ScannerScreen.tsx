@@ -39,7 +39,12 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
   const [status, setStatus] = useState<CameraStatus>({ state: "starting" });
   const [torch, setTorch] = useState(false);
   const [retaking, setRetaking] = useState(params.replacing);
-  if (!focused && status.state === "ready") setStatus({ state: "starting" });
+  // Review opens on the first page taken since the camera was last in view.
+  const [firstNew, setFirstNew] = useState<number>();
+  if (!focused && status.state === "ready") {
+    setStatus({ state: "starting" });
+    setFirstNew(undefined);
+  }
 
   const pages = draft?.pages ?? [];
   const retakeIndex = pages.findIndex((page) => page.id === retaking);
@@ -49,6 +54,7 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
     const { current } = camera;
     if (!target || !current) return;
     roomFor(target, pages.length);
+    setFirstNew(firstNew ?? (retakeIndex < 0 ? pages.length : retakeIndex));
     setRetaking(undefined);
     await receivePhotos(core, target, async () => [await current.takePhoto()]);
     if (params.replacing) flow.goTo("ScanReview");
@@ -58,13 +64,13 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
     const photos = target && (await chooseFromGallery(core, target, pages.length));
     if (!target || !photos?.length) return;
     setRetaking(undefined);
-    flow.goTo("ScanReview");
+    flow.goTo("ScanReview", retakeIndex < 0 ? pages.length : retakeIndex);
     await receivePhotos(core, target, async () => photos);
   }
 
-  async function review(pageId?: string) {
+  async function review(index: number) {
     await photosArrived();
-    flow.goTo("ScanReview", { pageId });
+    flow.goTo("ScanReview", index);
   }
 
   async function resume(draftId: string) {
@@ -125,11 +131,11 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
       <Inline style={styles.pages}>
         {draft && retakeIndex < 0 && pages.length > 0 ? (
           <>
-            <PageStrip pages={pages} onOpen={(page) => review(page.id)} />
+            <PageStrip pages={pages} onOpen={review} />
             <Button
               label={`Review ${countOf(pages.length, "page")}`}
               variant="plain"
-              onPress={() => review()}
+              onPress={() => review(firstNew ?? 0)}
               style={styles.review}
             />
           </>
