@@ -5,6 +5,7 @@ import { BackupSuggestion } from "../../components/backup/BackupSuggestion";
 import { IconButton } from "../../components/Button";
 import { MoodCard } from "../../components/journal/MoodCard";
 import { Stack } from "../../components/Layout";
+import { MonthSpendCard } from "../../components/money/MonthSpendCard";
 import { LatestNotesCard } from "../../components/notes/LatestNotesCard";
 import { Page } from "../../components/Page";
 import { TodayCard } from "../../components/tasks/TodayCard";
@@ -25,6 +26,7 @@ export function HomeScreen() {
       >
         <TodayCard />
         <MoodCard />
+        <MonthSpendCard />
         <LatestNotesCard />
         <BackupSuggestion />
       </Page>

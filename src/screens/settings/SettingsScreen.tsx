@@ -1,3 +1,4 @@
+import { MoneySettings } from "../../components/money/MoneySettings";
 import { Page } from "../../components/Page";
 import { RecognitionSettings } from "../../components/recognition/RecognitionSettings";
 import { AppearanceSettings } from "../../components/settings/AppearanceSettings";
@@ -13,6 +14,7 @@ export function SettingsScreen() {
       <TaskSettings />
       <ExactAlarmsRow />
       <RecognitionSettings />
+      <MoneySettings />
     </Page>
   );
 }
