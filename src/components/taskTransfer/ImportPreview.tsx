@@ -1,8 +1,11 @@
+import { useState } from "react";
+
 import { useToday } from "../../hooks/useClock";
 import { dayLabel, timeLabel } from "../../services/dateLabels";
 import { describeRepeat } from "../../services/repeat/words";
 import type { ImportPlan } from "../../services/taskTransfer/importTasks";
 import { countOf, joinCaption } from "../../services/text";
+import { Button } from "../Button";
 import { Card } from "../Card";
 import { Icon } from "../Icon";
 import { Inline, Stack } from "../Layout";
@@ -11,7 +14,7 @@ import { Text } from "../Text";
 
 type Task = ImportPlan["fresh"][number];
 
-const SHOWN = { tasks: 6, leftovers: 3, files: 3 };
+const SHOWN = { tasks: 5, leftovers: 3, files: 3, more: 20 };
 
 export function ImportPreview({ plan }: { plan: ImportPlan }) {
   const today = useToday();
@@ -52,17 +55,31 @@ export function ImportPreview({ plan }: { plan: ImportPlan }) {
             {countOf(withLeftovers.length, "task has", "tasks have")} details with no place of their own here. They go
             into the task’s notes.
           </Text>
-          {withLeftovers.slice(0, SHOWN.leftovers).map((task) => (
-            <PreviewRow key={task.key} task={task} caption={joinCaption(...task.leftovers)} />
-          ))}
+          <PreviewRows
+            tasks={withLeftovers}
+            first={SHOWN.leftovers}
+            captionOf={(task) => joinCaption(...task.leftovers)}
+          />
         </Section>
       )}
       {fresh.length > 0 && (
-        <Section title={fresh.length > SHOWN.tasks ? "The first few" : "Coming in"}>
-          {fresh.slice(0, SHOWN.tasks).map((task) => (
-            <PreviewRow key={task.key} task={task} caption={captionOf(task, today)} />
-          ))}
+        <Section title="Coming in">
+          <PreviewRows tasks={fresh} first={SHOWN.tasks} captionOf={(task) => detailsOf(task, today)} />
         </Section>
+      )}
+    </>
+  );
+}
+
+function PreviewRows({ tasks, first, captionOf }: { tasks: Task[]; first: number; captionOf(task: Task): string }) {
+  const [shown, setShown] = useState(first);
+  return (
+    <>
+      {tasks.slice(0, shown).map((task) => (
+        <PreviewRow key={task.key} task={task} caption={captionOf(task)} />
+      ))}
+      {tasks.length > shown && (
+        <Button label="Show more" variant="plain" onPress={() => setShown(shown + SHOWN.more)} />
       )}
     </>
   );
@@ -88,7 +105,7 @@ function PreviewRow({ task, caption }: { task: Task; caption: string }) {
   );
 }
 
-function captionOf({ done, dueDate, dueTime, repeatRule, repeatFrom, list, tags, parent }: Task, today: string) {
+function detailsOf({ done, dueDate, dueTime, repeatRule, repeatFrom, list, tags, parent }: Task, today: string) {
   return joinCaption(
     done && "Done",
     dueDate && dayLabel(dueDate, today),

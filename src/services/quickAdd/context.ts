@@ -1,4 +1,16 @@
 // Tells "call Sam Friday" from "Friday Night Lights" by the words on either side.
+import {
+  changesAmount,
+  isDeterminer,
+  isLink,
+  isLooseDeterminer,
+  isMeasure,
+  isVerb,
+  labelsNumber,
+  namesOccasion,
+  pointsElsewhere,
+  takesPreposition
+} from "./commonWords";
 import type { Phrase } from "./phrases";
 
 type Surroundings = {
@@ -7,58 +19,30 @@ type Surroundings = {
   /** The words on each side as typed; "" where the line, or a clause of it, begins or ends. */
   before: string;
   after: string;
-  /** Whether `before` is the first word of the line, where a capital means nothing. */
-  beforeIsFirst: boolean;
+  /** The line's first word, where a capital means nothing. */
+  opening: string;
   /** Whether a date and a time, or the like, stand side by side. */
   isPaired: boolean;
   usesCase: boolean;
 };
 
-const words = (list: string) => new Set(list.trim().split(/\s+/));
-
-const DETERMINERS = words(`the a an my your our their this that these those some any no last next every each one`);
-const POINTING_ELSEWHERE = words(`of from since to than about re after between like called named vs`);
-const NAMED_DAY_STARTS = words(`
-  black good cyber easter palm ash shrove maundy holy taco super bowl fat ruby giving casual freaky mothering
-  manic blue bloody pancake meatless throwback usa psychology india
-`);
-const NUMBER_LABELS = words(`
-  part page pages chapter episode step size score scored rated rate grade level season day week lesson section verse
-  version v ratio room instalment installment payment round psalm psalms
-`);
-/** Words that start a new thought, so what stands before them describes nothing after. */
-const LINKS = words(`
-  about re regarding with without to for at in on from and or but so if when because before after then via by over
-  around until while please asap sharp latest i we ish near
-`);
-const VERBS = words(`
-  add apply arrange ask attend bake book bring buy call cancel change charge check clean clear collect complete
-  confirm contact cook create deliver do draft drive drop email empty feed fetch file fill find finish fix fly follow
-  get give go grab hand help invite join leave look mail make meet message move mow order organise organize pack pay
-  phone pick plan post practice practise prep prepare print put read register remember remind renew reply return
-  review ring run schedule see sell send set ship sign sort start study submit take talk tell text tidy try update
-  upload vacuum visit walk wash watch water work write
-`);
 const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8|24\/7)$/;
 
 /** The phrases that mean what they look like, the most certain last. */
 export function believable(text: string, phrases: Phrase[]) {
-  const usesCase = /(?:^|\s)[a-z]/.test(text);
+  const line = { usesCase: /(?:^|\s)[a-z]/.test(text), opening: /\S+/.exec(text)?.[0] ?? "" };
   const kept: Phrase[] = [];
   // From the right: a phrase ends its clause only if what follows it leaves the title too.
-  for (let index = phrases.length - 1; index >= 0; index--) {
-    const phrase = phrases[index] as Phrase;
-    const next = neighbour(text, phrase, kept[0]) ? kept[0] : undefined;
-    const previous = neighbour(text, phrases[index - 1], phrase) ? phrases[index - 1] : undefined;
-    const before = previous && isMarker(previous) ? "" : wordBefore(text, phrase.start);
+  for (const [index, phrase] of [...phrases.entries()].reverse()) {
+    const next = areNeighbours(text, phrase, kept[0]) ? kept[0] : undefined;
+    const previous = areNeighbours(text, phrases[index - 1], phrase) ? phrases[index - 1] : undefined;
     const surroundings = {
+      ...line,
       phrase,
       body: text.slice(phrase.bodyStart, phrase.end),
-      before,
+      before: previous && isMarker(previous) ? "" : wordBefore(text, phrase.start),
       after: next ? "" : wordAfter(text, phrase.end),
-      beforeIsFirst: text.slice(0, phrase.start).trim() === before,
-      isPaired: [previous, next].some((other) => other && !isMarker(other) && other.kind !== phrase.kind),
-      usesCase
+      isPaired: [previous, next].some((other) => other && !isMarker(other) && other.kind !== phrase.kind)
     };
     if (isBelievable(surroundings)) kept.unshift(phrase);
   }
@@ -66,109 +50,106 @@ export function believable(text: string, phrases: Phrase[]) {
 }
 
 function isBelievable(place: Surroundings) {
-  const { phrase, after } = place;
-  if (phrase.kind === "priority") return place.body.startsWith("!") || !isPageOrLevel(place);
+  const { phrase, body } = place;
+  if (phrase.kind === "priority") return body.startsWith("!") || !isPageOrLevel(place);
   if (isMarker(phrase)) return true;
   if (belongsToWordBefore(place) || isPartOfName(place) || isOtherNumber(place)) return false;
-
-  const endsClause = after === "" || LINKS.has(after.toLowerCase());
-  const opensLine = place.before === "" && !phrase.lead;
-  switch (phrase.certainty) {
-    case "sure":
-      return after.toLowerCase() !== "of";
-    case "plain":
-      if (/^in\s/i.test(place.body) && /^(?:before|after)$/i.test(after)) return false;
-      if (endsClause || place.isPaired || isVerb(after)) return true;
-      if (opensLine) return !/^[a-z]+day(?:\s+[a-z]+)?$/i.test(place.body) || /^next/i.test(place.body);
-      return isFirmlyLed(phrase) && (phrase.kind === "time" || place.before === "" || !isCompound(after));
-    case "weak":
-      if (place.isPaired && (phrase.kind !== "repeat" || endsClause)) return true;
-      if (isFirmlyLed(phrase)) return endsClause || phrase.kind === "time" || (place.before === "" && isVerb(after));
-      return opensLine
-        ? after === "" || isVerb(after)
-        : after === "" && !/^(?:in|we|i|he|she|they)$/i.test(place.before);
-    case "led":
-      if (place.body.toLowerCase() === "yesterday") return phrase.lead === "due";
-      return isFirmlyLed(phrase) && !isAmount(place) && (endsClause || (place.before === "" && isVerb(after)));
-  }
+  return STANDS_ALONE[phrase.certainty](place);
 }
 
-function belongsToWordBefore({ phrase, before, body }: Surroundings) {
-  const word = before.toLowerCase();
+const STANDS_ALONE: Record<Phrase["certainty"], (place: Surroundings) => boolean> = {
+  sure: ({ after }) => after.toLowerCase() !== "of",
+
+  plain({ phrase, body, before, after, isPaired }) {
+    if (/^in\s/i.test(body) && /^(?:before|after|or)$/i.test(after)) return false;
+    if (endsClause(after) || isPaired || (before === "" && isVerb(after))) return true;
+    if (isFirmlyLed(phrase)) return !takesPreposition(before) || isDeterminer(after);
+    // "Jan 20 dentist" is a date, and "Sunday roast" is not.
+    return before === "" && !phrase.lead && !/^[a-z]+day\b/i.test(body);
+  },
+
+  weak({ phrase, body, before, after, isPaired }) {
+    const opensOrder = before === "" && isVerb(after) && !/(?:ly|everyday)$/i.test(body);
+    if (isPaired && phrase.kind !== "repeat") return true;
+    if (isFirmlyLed(phrase) || isPaired) return endsClause(after) || opensOrder || phrase.kind === "time";
+    return opensOrder || (after === "" && !/^(?:in|we|i|he|she|they)$/i.test(before));
+  },
+
+  led({ phrase, body, before, after }) {
+    if (/^yesterday/i.test(body)) return phrase.lead === "due";
+    return isFirmlyLed(phrase) && (endsClause(after) || (before === "" && isVerb(after)));
+  }
+};
+
+function belongsToWordBefore({ phrase, before, body, after }: Surroundings) {
   if (phrase.lead || /^(?:in|within|on|at|every!?|each)\s/i.test(body)) return false;
-  // "Do this tomorrow" and "the one to go to today" end on a small word that describes nothing.
-  if (/^(?:this|that|these|those|one|some)$/.test(word) && !/sun|weekly|daily|monthly|yearly/i.test(body)) return false;
-  return (
-    DETERMINERS.has(word) ||
-    POINTING_ELSEWHERE.has(word) ||
-    (/['’]s$/.test(word) && phrase.certainty === "weak" && phrase.kind === "repeat")
-  );
+  if (isLooseDeterminer(before)) return /^sun$/i.test(body) || !endsClause(after);
+  // A capital A is a name: "vitamin A daily".
+  return (isDeterminer(before) && before !== "A") || pointsElsewhere(before);
 }
 
-function isPartOfName({ phrase, body, before, after, beforeIsFirst, isPaired, usesCase }: Surroundings) {
-  if (!phrase.lead && NAMED_DAY_STARTS.has(before.toLowerCase()) && /^[a-z]+day$/i.test(body)) return true;
-  if (body === "SAT" && usesCase && !isPaired) return true;
-  if (
-    /^in\s+\S+\s+[A-Z][a-z]/.test(body) ||
-    (phrase.lead === "" && /^(?:Noon|Midnight)$/.test(body) && before && !isPaired)
-  ) {
-    return true;
+function isPartOfName({ phrase, body, before, after, opening, isPaired, usesCase }: Surroundings) {
+  if (!phrase.lead && namesOccasion(before, body)) return true;
+  if (before && /^The(?:\s+[A-Z][a-z]+)+$/.test(body)) return true;
+  if (usesCase && !isPaired && (body === "SAT" || /^in\s+\S+\s+[A-Z][a-z]/.test(body))) return true;
+  if (/^(?:Noon|Midnight|[A-Z][a-z]+ly)$/.test(body)) {
+    return !phrase.lead && !isPaired && isCapitalised(before) && before !== opening;
   }
-  if (phrase.kind === "repeat" && /^[A-Z][a-z]+ly$/.test(body)) return isCapitalised(before) && !beforeIsFirst;
-  const runsOn = /^[A-Z][a-z]+(?:\s+[A-Z][a-z]+)*$/.test(body) && isCapitalised(after) && !isVerb(after);
-  return runsOn && !LINKS.has(after.toLowerCase()) && (before !== "" || phrase.certainty !== "sure");
+  const runsOn = /^[A-Z][a-z]+(?:\s+[A-Z][a-z]+)*$/.test(body) && isCapitalised(after);
+  const opensLine = before === "" && (phrase.certainty === "sure" || phrase.lead !== "");
+  return runsOn && !opensLine && !isVerb(after) && !isLink(after);
 }
 
-/** Fractions, scores, verses and ratios. */
-function isOtherNumber({ phrase, body, before, after, beforeIsFirst, isPaired }: Surroundings) {
-  if (phrase.kind === "time" && /^(?:to|until|till|[-–])$/i.test(after) && phrase.lead === "") return true;
-  if (phrase.certainty !== "weak" || !/^\d/.test(body) || phrase.kind === "repeatEnd") return false;
-  if (!phrase.lead && NUMBER_LABELS.has(before.toLowerCase())) return true;
-  if (FRACTION.test(body)) return !/^(?:on|due)/.test(phrase.lead) && !isPaired;
-  if (phrase.kind !== "time" || phrase.lead || isPaired) return false;
-  const isVerse = isCapitalised(before) && !beforeIsFirst && /^(?:[1-9]|1[0-2]):(?!00|30)/.test(body);
+/** Fractions, scores, verses, ratios, street corners and ranges of time. */
+function isOtherNumber({ phrase, body, before, after, opening, isPaired }: Surroundings) {
+  const { kind, lead, certainty } = phrase;
+  if (!/^\d/.test(body) || kind === "repeatEnd") return false;
+  if (!lead && labelsNumber(before) && !/[a-z]/i.test(body)) return true;
+  if (kind === "time" && (after === "-" || (/^and$/i.test(before) && !lead && !isPaired))) return true;
+  if (certainty === "plain" || certainty === "sure") return false;
+  if (isMeasure(after)) return true;
+  if (FRACTION.test(body)) return !/^(?:on|due)/.test(lead) && !isPaired;
+  if (isPaired) return false;
+  if (certainty === "led") {
+    return (
+      /^(?:or|and)$/i.test(after) || (kind === "date" ? lead === "at" : changesAmount(lead === "by" ? opening : before))
+    );
+  }
+  if (kind !== "time" || lead) return false;
+  const isVerse = isCapitalised(before) && before !== opening && /^(?:[1-9]|1[0-2]):(?!00|30)/.test(body);
   return isVerse || !/[05]$/.test(body) || /^(?:in|under)$/i.test(before);
-}
-
-/** "Cut the dose by 2" and "look at 3 for now" count things. */
-function isAmount({ phrase, before, after, isPaired }: Surroundings) {
-  if (phrase.kind !== "time" || isPaired) return false;
-  return (
-    /^(?:look|looking|start|stop|set|cap|price|sell)$/i.test(before) ||
-    /^(?:or|and|in)$/i.test(after) ||
-    /^(?:by|around|before)$/.test(phrase.lead)
-  );
 }
 
 function isPageOrLevel({ before, after }: Surroundings) {
   return (
-    /^(?:the|a|an|all|at|level|from|to)$/i.test(before) ||
+    /^(?:the|a|an|all|at|level|from|to)$/.test(before) ||
     /^(?:of|to|and|bugs?|incidents?|tickets?|issues?)$/i.test(after)
   );
-}
-
-/** "Work on Monday meeting notes": a lower-case word that starts no new thought is described by the date. */
-function isCompound(after: string) {
-  return /^[a-z]/.test(after) && !DETERMINERS.has(after);
 }
 
 /** "for" leads a date only loosely: "tickets for Friday" are bought before it. */
 const isFirmlyLed = ({ lead }: Phrase) => lead !== "" && lead !== "for";
 const isMarker = ({ kind }: Phrase) => kind === "priority" || kind === "list" || kind === "tag";
 const isCapitalised = (word: string) => /^[A-Z][a-z]/.test(word);
-const isVerb = (word: string) => VERBS.has(word.toLowerCase());
+const endsClause = (after: string) => after === "" || isLink(after);
 
-function neighbour(text: string, left?: Phrase, right?: Phrase) {
+function areNeighbours(text: string, left?: Phrase, right?: Phrase) {
   return left && right && /^[\s,]*$/.test(text.slice(left.end, right.start));
 }
 
-function wordBefore(text: string, at: number) {
-  const word = text.slice(0, at).trimEnd().split(/\s/).at(-1) ?? "";
+export function wordBefore(text: string, at: number) {
+  const word =
+    text
+      .slice(Math.max(0, at - 80), at)
+      .trimEnd()
+      .split(/\s/)
+      .at(-1) ?? "";
   return /[,;:(.!?–—-]$/.test(word) ? "" : word;
 }
 
+/** "-" stands for a second time, as in "3pm to 4pm" or "8am and 8pm". */
 function wordAfter(text: string, at: number) {
   const rest = text.slice(at);
-  if (/^\s*[-–]\s*\d/.test(rest)) return "-";
+  if (/^\s*(?:[-–]|to|till?|until|and)\s*\d\d?(?::\d\d|\s*[ap]m\b|$)/i.test(rest)) return "-";
   return /^\s+([^\s,;:.!?()–—-][^\s,;:.!?()]*)/.exec(rest)?.[1] ?? "";
 }

@@ -26,6 +26,8 @@ export type NamedDay = { day: string; dayPart?: string };
 const TOMORROW = "tomm?orr?ow|tmrw?|tmw|2moro";
 const YEAR = "(?:,? (20\\d\\d))?";
 const ON_WEEKDAY = `(?:${WEEKDAY},? )?`;
+/** In "chapter 3 Jan 20" the month goes with the number after it. */
+const NO_SECOND_DAY = "(?! \\d\\d?(?:st|nd|rd|th)?(?:$|,|\\s(?![ap]m\\b)))";
 const [MONDAY, FRIDAY, SATURDAY] = [1, 5, 6];
 const TRAILING_DAY_PART = wordsAt(` (?:in the |at )?(${DAY_PART})`);
 
@@ -67,12 +69,12 @@ const FORMS = [
 
   form(
     "plain",
-    `${ON_WEEKDAY}(${MONTH}) ?(?:the )?(${ORDINAL}|\\d\\d?|first)${YEAR}`,
+    `${ON_WEEKDAY}(${MONTH}) ?(?:the )?(${ORDINAL}|\\d\\d?|first)(?! [ap]m\\b)${YEAR}`,
     ([month = "", day = "", year], at) => onDate(at, readMonth(month), readNumber(day), year)
   ),
   form(
     "plain",
-    `${ON_WEEKDAY}(?:the )?(?:(${DAY_OF_MONTH})(?: day)? of |(${ORDINAL}|\\d\\d?)(?:-| ?))(${MONTH})(?:(?:-|,? )(20\\d\\d))?`,
+    `${ON_WEEKDAY}(?:the )?(?:(${DAY_OF_MONTH})(?: day)? of |(${ORDINAL}|\\d\\d?)(?:-| ?))(${MONTH})${NO_SECOND_DAY}(?:(?:-|,? )(20\\d\\d))?`,
     ([place, day = "", month = "", year], at) => onDate(at, readMonth(month), readNumber(place || day), year)
   ),
   form("led", `the (${ORDINAL}|first)|(${ORDINAL})`, (days, { today }) =>

@@ -1,6 +1,8 @@
 // Finds everything in a line that could be a part. Whether it is one is for context.ts to say.
 import { MAX_GROUP_NAME } from "../tasks/limits";
 import { foldText } from "../text";
+import { takesBy } from "./commonWords";
+import { wordBefore } from "./context";
 import { readDay, type NamedDay } from "./days";
 import { matchAt, skipSpaces, wordsAt, type Calendar, type Certainty } from "./forms";
 import { readRepeat, readRepeatEnd, type NamedRepeat, type RepeatEnd } from "./repeats";
@@ -76,7 +78,7 @@ function readWhen(text: string, start: number, calendar: Calendar, afterRepeat: 
     const led = place.lead ? readRepeat(text, place.bodyStart, calendar) : null;
     if (led && place.lead !== "for") return { kind: "repeat", ...place, ...led };
     const day = readDay(text, place.bodyStart, calendar);
-    if (day) return { kind: "date", ...place, ...day };
+    if (day && !isLoose(text, place)) return { kind: "date", ...place, ...day };
   }
   const afterSign = text[start] === "@" ? [{ lead: "at", start, bodyStart: start + 1 }] : [];
   for (const place of [...ledBy(TIME_LEAD), ...afterSign, bare]) {
@@ -84,6 +86,12 @@ function readWhen(text: string, start: number, calendar: Calendar, afterRepeat: 
     if (time) return { kind: "time", ...place, ...time };
   }
   return null;
+}
+
+/** The "on" of "turn it on tomorrow" and the "by" of "drop by Friday" belong to the verb. */
+function isLoose(text: string, { lead, start, bodyStart }: Pick<Phrase, "lead" | "start" | "bodyStart">) {
+  if (lead === "by") return takesBy(wordBefore(text, start));
+  return lead === "on" && /^(?:to[dmn]|tm|in\s)/i.test(text.slice(bodyStart, bodyStart + 3));
 }
 
 function readMarker(text: string, start: number, known: KnownNames): Phrase | null {

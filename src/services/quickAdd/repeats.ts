@@ -49,14 +49,15 @@ const ADVERBS: Record<string, [string, string]> = {
 const FORMS: Form<Rule>[] = [
   form(
     "sure",
-    `${EVERY} (?:single |(other|${NUMBER}|${ORDINAL}|second|third|fourth) )?(${UNIT})`,
+    `${EVERY} (?:single |(other|${NUMBER}|(?!1st)${ORDINAL}|second|third|fourth) )?(${UNIT})`,
     ([amount = "", unit = ""]) => everyLength(amount, unit)
   ),
   form("sure", `${EVERY}(?: (other))?(?= ${DAY_PART})`, ([amount = ""]) => everyLength(amount, "day")),
   form("weak", `(${Object.keys(ADVERBS).join("|")})`, ([word = ""]) => everyLength(...(ADVERBS[word] ?? ["", ""]))),
   form("weak", `once (?:a|per|every) (${UNIT})`, ([unit = ""]) => everyLength("", unit)),
   form("sure", `${EVERY} (?:(other|\\d\\d?) )?(${WEEKDAYS})`, ([amount = "", days = ""]) =>
-    makeRule("week", { interval: readNumber(amount), ...weekdaysOf(days) })
+    // No rule can say "every 3 working days".
+    amount && isWorkingDay(days) ? null : makeRule("week", { interval: readNumber(amount), ...weekdaysOf(days) })
   ),
   form("weak", `(?:on )?(${listOf(`${LONG_WEEKDAY}s`)}|weekdays)|on (weekends)`, (days) =>
     makeRule("week", weekdaysOf(days.join("")))

@@ -23,10 +23,10 @@ type Entry = { name: string; size: number; read(): Promise<Uint8Array>; isZipped
 /** Each gives null for a file of another kind. The loosest come last. */
 const FORMATS: Record<string, (file: TextFile, reader: Reader) => Iterable<IncomingTask> | null> = {
   "Google Tasks": readGoogleTasks,
+  iCalendar: readCalendar,
   TickTick: readTickTick,
   Todoist: readTodoist,
   CSV: readOwnCsv,
-  iCalendar: readCalendar,
   "todo.txt": readTodoTxt
 };
 const WHAT_WORKS = "Choose an export from Todoist, TickTick or Google Tasks, or an iCalendar or todo.txt file.";

@@ -1,6 +1,6 @@
 // Fits what a file says to what a task can hold. Whatever does not fit goes into the notes.
 import { cleanRule } from "../repeat/rule";
-import { firstOccurrence } from "../repeat/schedule";
+import { firstOccurrence, upcomingDates } from "../repeat/schedule";
 import { MAX_DEPTH, MAX_GROUP_NAME, MAX_LEAD_MINUTES, MAX_REMINDERS, MAX_TITLE } from "../tasks/limits";
 import { keep, type IncomingTask } from "./incoming";
 import type { ReadFile } from "./readFiles";
@@ -69,7 +69,10 @@ function settleWords(task: IncomingTask) {
 function settleSchedule(task: IncomingTask, today: string) {
   if (task.repeatRule) {
     const rule = cleanRule(task.repeatRule);
-    if (rule && !task.done) task.dueDate ??= firstOccurrence(rule, today);
+    if (rule && !task.done && !task.dueDate) {
+      const first = task.repeatStart ?? firstOccurrence(rule, today);
+      task.dueDate = upcomingDates({ ...task, dueDate: first }, 1, today)[0] ?? null;
+    }
     if (!rule || !task.dueDate) keep(task, "Repeat", task.repeatRule);
     task.repeatRule = task.dueDate && rule;
   }

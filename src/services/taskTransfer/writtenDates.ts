@@ -12,7 +12,7 @@ export type WrittenDate = Pick<IncomingTask, "dueTime" | "repeatRule" | "repeatF
 
 export type DateReader = ReturnType<typeof dateReader>;
 
-const NUMERIC = /\b(\d\d?)([-/.])(\d\d?)(?:\2(\d{4}|\d\d))?\b/;
+const NUMERIC = /(?:^|\s)(\d\d?)([-/.])(\d\d?)(?:\2(\d{4}|\d\d))?\b/;
 const ONCE = { repeatRule: null, repeatFrom: "due", repeatStart: null } as const;
 
 /** `samples` are all of the file's dates: one such as 25/03/2027 shows the order of day and month for the rest. */
@@ -38,7 +38,7 @@ export function dateReader(samples: string[], reader: Reader) {
     /** Sets a task's deadline. Text that is unreadable, or that could be another day, is kept in its notes. */
     setDue(task: IncomingTask, label: string, text: string, translated = text) {
       const date = read(translated);
-      const [, first, , second] = (!readStamp(text) && NUMERIC.exec(text)) || [];
+      const [, first, , second] = NUMERIC.exec(text) ?? [];
       const isInDoubt = orders.size !== 1 && Number(first) !== Number(second) && first && !orderShownBy(text);
       if (!date) keep(task, label, text);
       else if (isInDoubt) keep(task, `${label}, read ${dayFirst ? "day" : "month"} first`, text);
@@ -48,7 +48,7 @@ export function dateReader(samples: string[], reader: Reader) {
 }
 
 function orderShownBy(text: string) {
-  const [, first, separator, second, year] = (!/^\d{4}/.test(text) && NUMERIC.exec(text)) || [];
+  const [, first, separator, second, year] = NUMERIC.exec(text) ?? [];
   if (!first || (separator !== "/" && !year)) return null;
   if (separator === "." || Number(first) > 12) return "dayFirst";
   return Number(second) > 12 ? "monthFirst" : null;

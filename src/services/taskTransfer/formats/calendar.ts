@@ -16,7 +16,7 @@ type Series = { task?: IncomingTask; daysAfterStart: number; taken: Set<string> 
 const KEPT = { location: "Location", url: "Link", comment: "Comment", rdate: "Also on" };
 
 export function readCalendar(file: TextFile) {
-  if (!/^BEGIN:(?:VCALENDAR|VTODO)/im.test(file.text.slice(0, 5000))) return null;
+  if (!/^\s*(?:.*\n){0,5}BEGIN:(?:VCALENDAR|VTODO)/i.test(file.text.slice(0, 2000))) return null;
   if (!/^BEGIN:VTODO/im.test(file.text)) throw new NotTasksError(`“${file.name}” is a calendar with no tasks in it.`);
   if (/^BEGIN:VCALENDAR/im.test(file.text) && !/^END:VCALENDAR/im.test(file.text)) throw damaged(file, "it has no end");
   return tasksOf(file);
@@ -106,7 +106,7 @@ function setSchedule(task: IncomingTask, todo: Component, read: ReadStamp) {
     setForeignRule(task, rule, due?.zone ? due.day : undefined);
     task.repeatFrom = textIn(todo, OWN.repeatFrom) === "COMPLETION" ? "completion" : "due";
     const ownStart = read(allOf(todo, OWN.repeatStart)[0]);
-    task.repeatStart = ownStart?.day ?? null;
+    task.repeatStart = ownStart?.day ?? (start && !task.dueDate ? dueOf(start).dueDate : null);
   }
   otherRules.forEach((other) => keep(task, "Repeat", other));
 
