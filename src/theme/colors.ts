@@ -54,10 +54,12 @@ export function colorsFor(scheme: Scheme, accent: Accent) {
 
 /** A card's background in a user's colour, pale enough for both text and muted text. */
 export function tintOf(swatch: string, colors: Colors) {
-  const share = colors.scheme === "light" ? 0.34 : 0.14;
   const channels = [1, 3, 5].map((at) => {
     const channel = (hex: string) => parseInt(hex.slice(at, at + 2), 16);
-    return Math.round(channel(swatch) * share + channel(colors.card) * (1 - share));
+    // Mixing with the dark theme's navy would turn warm colours grey, so they are only darkened.
+    const tint =
+      colors.scheme === "dark" ? channel(swatch) * 0.45 - 20 : channel(swatch) * 0.34 + channel(colors.card) * 0.66;
+    return Math.max(0, Math.round(tint));
   });
   return `#${channels.map((channel) => channel.toString(16).padStart(2, "0")).join("")}`;
 }

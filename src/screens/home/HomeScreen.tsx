@@ -15,7 +15,7 @@ import { longDayLabel } from "../../services/dateLabels";
 export function HomeScreen() {
   const navigation = useNavigation();
   return (
-    <Stack grow style={{ gap: 0 }}>
+    <Stack grow gap="none">
       <Page
         eyebrow={longDayLabel(useToday())}
         title="Home"

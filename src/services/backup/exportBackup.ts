@@ -21,7 +21,7 @@ import {
   type BackupJob,
   type Manifest
 } from "./format";
-import { pathFields, tablesInOrder, type Row } from "./records";
+import { faultFinder, pathFields, tablesInOrder, type Row } from "./records";
 
 type Options = BackupJob & { settings: Settings; withSourcePhotos: boolean };
 type Entry = { name: string; size: number; load(): Promise<Uint8Array> };
@@ -70,6 +70,7 @@ async function dumpTables(sql: Sql, paths: Set<string>, options: Options) {
   for (const table of tablesInOrder) {
     const name = getTableName(table);
     const fields = pathFields(table);
+    const findFault = faultFinder(table);
     let count = 0;
     for (let after = 0, part = 1; ; part++) {
       stopIfCancelled(options);
@@ -83,6 +84,8 @@ async function dumpTables(sql: Sql, paths: Set<string>, options: Options) {
       if (!last) break;
       const rows = page.map(({ row }) => row as Row);
       for (const row of rows) {
+        const fault = findFault(row);
+        if (fault) throw new UserError(`A record in ${name} has a bad ${fault}, so the backup could not be restored.`);
         if (name === "scan_pages" && !options.withSourcePhotos) row.sourceUri = null;
         for (const field of fields) if (typeof row[field] === "string") paths.add(row[field]);
       }

@@ -1,5 +1,6 @@
 import { getTableColumns, type Column } from "drizzle-orm";
 import { getTableConfig, type SQLiteTable } from "drizzle-orm/sqlite-core";
+import { z } from "zod";
 
 import { allTables } from "../database/tables";
 import { FILE_ENTRY } from "./format";
@@ -19,6 +20,20 @@ const TEXT_SHAPES: [name: RegExp, shape: RegExp][] = [
   [/^currency$/, /^[A-Z]{3}$/],
   [/^color$/, /^#[\da-f]{6}$/i]
 ];
+
+const point = z.tuple([z.number(), z.number()]);
+const quad = z.tuple([point, point, point, point]);
+
+/** What each JSON column holds, by its name. */
+const JSON_SHAPES: Record<string, z.ZodType> = {
+  corners: quad,
+  items: z.array(z.object({ desc: z.string(), qty: z.number(), unitMinor: z.int() })),
+  lines: z.array(z.object({ text: z.string(), box: quad })),
+  movedFrom: z.object({ dueDate: z.string(), dueTime: z.string().nullable() }),
+  reminderLeads: z.array(z.number()),
+  tags: z.array(z.string()),
+  value: z.json()
+};
 
 /** Every table, each after those that it points to. */
 export const tablesInOrder = (() => {
@@ -49,7 +64,7 @@ export function faultFinder(table: SQLiteTable) {
 
 function checkFor(column: Column): (value: unknown) => boolean {
   const { dataType, columnType, enumValues, name } = column;
-  if (dataType === "json") return (value) => typeof value === "object" || (name === "value" && value !== undefined);
+  if (dataType === "json") return (value) => JSON_SHAPES[name]?.safeParse(value).success ?? false;
   if (columnType === "SQLiteInteger") return Number.isSafeInteger;
   if (enumValues?.length) return (value) => enumValues.includes(value as string);
   const shape = dataType === "string" ? TEXT_SHAPES.find(([ending]) => ending.test(name))?.[1] : undefined;

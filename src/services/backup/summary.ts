@@ -5,7 +5,7 @@ const NOUNS: Record<string, [one: string, many?: string]> = {
   tasks: ["task"],
   notes: ["note"],
   stored_files: ["file"],
-  finance_entries: ["money entry", "money entries"],
+  money_entries: ["money entry", "money entries"],
   ledger_entries: ["ledger entry", "ledger entries"],
   invoices: ["invoice"],
   mood_entries: ["mood"],

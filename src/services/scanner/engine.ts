@@ -48,7 +48,7 @@ export type ScanEngine = {
   finish(files: FileStore, recipe: PageRecipe, quality: ScanQuality, signal?: AbortSignal): Promise<FinishedPage>;
   /** Any stored image as a JPEG of at most `longSide`. */
   thumbnail(files: FileStore, imageUri: string, longSide: number): Promise<EncodedImage>;
-  
+
   /** `sheets` is the PDF's page count: two sides of an ID card share one. */
   buildPdf(files: FileStore, plan: PdfPlan): Promise<{ bytes: Uint8Array; sheets: number }>;
 };

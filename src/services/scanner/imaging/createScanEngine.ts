@@ -19,7 +19,7 @@ export function createScanEngine(device: ImagingDevice): ScanEngine {
   const forScreen = createLane(device);
   const inBackground = createLane(device);
   const forThumbnails = createLane(device);
-const lightings = new Map<string, Lighting>();
+  const lightings = new Map<string, Lighting>();
 
   async function pageOf(photo: Photo, recipe: PageRecipe, breathe: Breathe): Promise<Page> {
     const outline = outlineOf(photo, recipe);
@@ -66,7 +66,8 @@ const lightings = new Map<string, Lighting>();
         return renderPage(device, page, { ...target, oneBit: recipe.filter === "bw" }, breathe);
       }, signal),
 
-    thumbnail: (files, imageUri, longSide) => forThumbnails(async ({ open }) => {
+    thumbnail: (files, imageUri, longSide) =>
+      forThumbnails(async ({ open }) => {
         const photo = await open(files, imageUri);
         const size = withinLongSide(photo, longSide);
         return { ...size, extension: "jpg", bytes: await photo.jpegAt(size, SCREEN_JPEG.quality) };

@@ -78,7 +78,7 @@ export async function fillGaps(grid: Grid, colors: Int32Array, known: Int32Array
       if (!known[cell]) continue;
       const parent = (y >> 1) * half.width + (x >> 1);
       // Neighbours differ little, so any one of the four stands for them.
-coarse[parent] = colors[cell]!;
+      coarse[parent] = colors[cell]!;
       coarseKnown[parent] = 1;
     }
     if ((y & 31) === 0) await breathe();

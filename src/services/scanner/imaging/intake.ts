@@ -36,7 +36,9 @@ export async function encodeSource(photo: Photo, corners: Quad | null): Promise<
   const page = outlineOf(photo, { corners, quarterTurns: 0, docType: "document" }).size;
   const size = scaled(
     photo,
-    Math.sqrt(Math.min(1, SOURCE_PAGE_PIXELS / Math.min(areaOf(page), areaOf(photo)), MAX_SOURCE_PIXELS / areaOf(photo)))
+    Math.sqrt(
+      Math.min(1, SOURCE_PAGE_PIXELS / Math.min(areaOf(page), areaOf(photo)), MAX_SOURCE_PIXELS / areaOf(photo))
+    )
   );
   const quality = areaOf(size) < SMALL_SOURCE_PIXELS ? SMALL_SOURCE_QUALITY : SOURCE_JPEG.quality;
   return { ...size, bytes: await encodeWithin({ ...SOURCE_JPEG, quality }, (each) => photo.jpegAt(size, each)) };

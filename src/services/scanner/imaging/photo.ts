@@ -40,12 +40,12 @@ export function photoOf(graphics: Graphics, picture: Picture) {
       return disposing(async (own) => {
         const { skia } = graphics;
         const image = await imageFor(oversampling * Math.sqrt(areaOf(size) / areaOf(outline.size)));
-        
+
         const toPage = own(skia.Matrix(imageToPage(outline.quad, picture, sizeOf(image), size)));
         const paint = own(skia.Paint());
         // Skia's fastest path on a CPU: any other tile mode is five times slower.
-paint.setShader(own(image.makeShaderOptions(CLAMP, CLAMP, LINEAR, NO_MIPMAPS)));
-paint.setBlendMode(REPLACE);
+        paint.setShader(own(image.makeShaderOptions(CLAMP, CLAMP, LINEAR, NO_MIPMAPS)));
+        paint.setBlendMode(REPLACE);
 
         const { width, height } = size;
         const data = new Uint8Array(width * height * 4);
@@ -53,12 +53,12 @@ paint.setBlendMode(REPLACE);
         const canvas = own(skia.Surface.Make(width, bandRows)).getCanvas();
         for (let top = 0; top < height; top += bandRows) {
           // White shows where a corner of the page was out of frame.
-canvas.clear(Float32Array.of(1, 1, 1, 1));
-canvas.save();
-canvas.translate(0, -top);
-canvas.concat(toPage);
-canvas.drawRect({ x: 0, y: 0, ...sizeOf(image) }, paint);
-canvas.restore();
+          canvas.clear(Float32Array.of(1, 1, 1, 1));
+          canvas.save();
+          canvas.translate(0, -top);
+          canvas.concat(toPage);
+          canvas.drawRect({ x: 0, y: 0, ...sizeOf(image) }, paint);
+          canvas.restore();
           data.set(readCanvas(canvas, { width, height: Math.min(bandRows, height - top) }).data, top * width * 4);
           await breathe();
         }
