@@ -74,6 +74,39 @@ test("acceptance 5: giving 200 and getting 50 shows Owes you 150", async ({ page
   await expect(button(page, /^Shop A You owe \$60\.00/)).toBeVisible();
 });
 
+test("acceptance 10: offline, a note, a task and an expense all save, and the ad slot is hidden", async ({
+  page,
+  context
+}) => {
+  await openApp(page);
+  await context.setOffline(true);
+
+  await tab(page, "Notes").click();
+  await button(page, "Create a note").click();
+  await field(page, "Title").fill("Packing list");
+  await button(page, "Save").click();
+  await tab(page, "Tasks").click();
+  await button(page, "New task").click();
+  await field(page, "Title").fill("Water the plants today");
+  await field(page, "Title").press("Enter");
+  await expect(page.getByRole("checkbox", { name: "Water the plants" })).toBeAttached();
+  await page.keyboard.press("Escape");
+  await tab(page, "Money").click();
+  await enter(page, "7.25");
+
+  await tab(page, "Home").click();
+  const expectAllOnHome = async () => {
+    for (const words of ["Packing list", "Water the plants", "$7.25"])
+      await expect(page.getByRole("button", { name: words }).first()).toBeVisible();
+    await expect(page.getByLabel("Advertisement")).toHaveCount(0);
+  };
+  await expectAllOnHome();
+  // A browser needs its connection to load the app again; a phone does not.
+  await context.setOffline(false);
+  await page.reload();
+  await expectAllOnHome();
+});
+
 test("an entry is refused with a reason, saved once, edited and deleted", async ({ page }) => {
   await openApp(page, "/money");
   await button(page, "Add entry").click();

@@ -8,6 +8,7 @@ import { formatQuantity, invoiceTotals, lineAmount, totalRows } from "./totals";
 
 // The device's own fonts, because only they cover every script.
 const STYLE = `
+  @page { @bottom-right { content: "Page " counter(page) " of " counter(pages); color: #425266; font: 8pt sans-serif; } }
   * { box-sizing: border-box; }
   body { margin: 0; color: #152038; font: 10pt/1.45 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; }
   h1, h2, p { margin: 0; }
@@ -28,13 +29,14 @@ const STYLE = `
   .items { width: 100%; }
   .items th, .items td { padding-top: 6pt; padding-bottom: 6pt; border-bottom: 0.5pt solid #D9D2C9; vertical-align: top; }
   .items td:first-child { width: 100%; }
-  tr, .totals, .notes { page-break-inside: avoid; }
+  tr, .totals { page-break-inside: avoid; }
   .totals { min-width: 45%; margin: 12pt 0 0 auto; }
   .totals th, .totals td { padding-top: 3pt; padding-bottom: 3pt; }
   .total th, .total td { padding-top: 6pt; border-top: 1.5pt solid #152038; color: inherit; font-size: 14pt; font-weight: bold; }
   .total td { font-family: -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif; }
   .rounding { margin-top: 6pt; font-size: 8pt; text-align: right; }
-  .notes { margin-top: 24pt; }
+  .notes { margin-top: 18pt; }
+  .notes h2 { page-break-after: avoid; }
 `;
 
 /** A whole page that loads nothing and runs nothing. */
