@@ -1,7 +1,9 @@
+import { StyleSheet } from "react-native";
+
 import { formatAmount } from "../../services/money/amounts";
 import type { MonthTotals } from "../../services/money/moneyQueries";
 import { joinCaption } from "../../services/text";
-import { Stack } from "../Layout";
+import { Inline, Stack } from "../Layout";
 import { Text } from "../Text";
 import { BudgetBar } from "./BudgetBar";
 import { HeadlineFigure } from "./Figure";
@@ -12,15 +14,14 @@ export function SpendSummary({ totals: { currency, spent, income, budgetMinor } 
     <Stack>
       <Stack gap="xs">
         <HeadlineFigure>{formatAmount(spent, currency)}</HeadlineFigure>
-        <Text variant="caption">
-          {joinCaption(
-            "Total spent",
-            income > 0n && `${formatAmount(income, currency)} income`,
-            budgetMinor === null && "No budget set"
-          )}
-        </Text>
+        <Inline spread wrap style={styles.captions}>
+          <Text variant="caption">{joinCaption("Total spent", budgetMinor === null && "No budget set")}</Text>
+          {income > 0n && <Text variant="caption">{`Income ${formatAmount(income, currency)}`}</Text>}
+        </Inline>
       </Stack>
       {budgetMinor !== null && <BudgetBar label="Budget used" {...{ spent, currency }} limitMinor={budgetMinor} />}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ captions: { rowGap: 0 } });

@@ -16,7 +16,7 @@ import { useToday } from "../../hooks/useClock";
 import { useCore } from "../../hooks/useCore";
 import { usePagedQuery } from "../../hooks/useQuery";
 import type { ScreenProps } from "../../navigation/routes";
-import { dayLabel } from "../../services/dateLabels";
+import { dateLabel } from "../../services/dateLabels";
 import {
   getSender,
   listInvoices,
@@ -77,7 +77,7 @@ export function InvoicesScreen({ navigation }: ScreenProps<"Invoices">) {
             renderItem={(invoice) => (
               <Row
                 title={invoice.clientName}
-                caption={joinCaption(invoice.number, `Due ${dayLabel(invoice.dueDate, today)}`)}
+                caption={joinCaption(invoice.number, `Due ${dateLabel(invoice.dueDate)}`)}
                 trailing={
                   <Stack gap="xs" style={styles.end}>
                     <Figure>{formatAmount(invoiceTotals(invoice).total, invoice.currency)}</Figure>

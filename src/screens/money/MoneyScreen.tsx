@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { AddButton, IconButton } from "../../components/Button";
-import { Choice } from "../../components/Choice";
+import { Chip, ChipRow } from "../../components/Chip";
 import { PartyList } from "../../components/ledger/PartyList";
 import { PartySheet } from "../../components/ledger/PartySheet";
 import { BudgetList } from "../../components/money/BudgetList";
@@ -35,7 +35,7 @@ export function MoneyScreen() {
     <Page
       title="Money"
       eyebrow={longDayLabel(today)}
-      subtitle="What you spend, plan and are owed."
+      subtitle="Spend, plan, settle up."
       scroll={false}
       actions={
         <IconButton
@@ -46,13 +46,17 @@ export function MoneyScreen() {
       }
       toolbar={
         <>
-          <Choice
-            label="Show"
-            hideLabel
-            options={SECTIONS}
-            value={section}
-            onChange={(next) => useMoneyView.setState({ section: next })}
-          />
+          <ChipRow>
+            {SECTIONS.map(({ value, label }) => (
+              <Chip
+                key={value}
+                role="radio"
+                label={label}
+                selected={value === section}
+                onPress={() => useMoneyView.setState({ section: value })}
+              />
+            ))}
+          </ChipRow>
           {section !== "ledger" && <MonthSwitcher month={filter.month} onChange={(month) => showMonth(month, today)} />}
         </>
       }

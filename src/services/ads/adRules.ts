@@ -12,14 +12,17 @@ const BROWSING_SCREENS = [...RESULT_SCREENS, "Tabs", "Files", "File", "Invoices"
 const lastInterstitialAt = stateSlot<number>("lastInterstitialAt");
 
 /** Null when the load fails, is refused or is slow. */
-export function loadBanner(slot: AdSlot) {
-  return new Promise<Awaited<ReturnType<AdSlot["showBanner"]>>>((resolve) => {
-    setTimeout(() => resolve("no ad"), BANNER_WAIT_MS);
-    slot.showBanner().then(resolve, () => resolve("no ad"));
-  }).then(
-    (banner) => (banner === "no ad" ? null : banner),
-    () => null
-  );
+export async function loadBanner(slot: AdSlot) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const tooSlow = new Promise<"no ad">((resolve) => (timer = setTimeout(() => resolve("no ad"), BANNER_WAIT_MS)));
+  try {
+    const banner = await Promise.race([slot.showBanner(), tooSlow]);
+    return banner === "no ad" ? null : banner;
+  } catch {
+    return null;
+  } finally {
+    clearTimeout(timer);
+  }
 }
 
 /** `openScreens` gives the names of the stack's screens, the top one last. */
