@@ -224,7 +224,7 @@ test("tasks are found by words, list, tag and priority, and sorted three ways", 
 
   await choose("Sort by", "My order");
   await expectList(page, "Upcoming: Alpha, Beta, Gamma");
-  await dragBy(page, page.getByTestId("drag-handle").and(button(page, "Options for Alpha").locator("+ *")), 0, 170);
+  await dragBy(page, button(page, "Options for Alpha").locator("..").getByTestId("drag-handle"), 0, 170);
   await expectList(page, "Upcoming: Beta, Gamma, Alpha");
   await rowAction(page, "Gamma", "Move up");
   await expectList(page, "Upcoming: Gamma, Beta, Alpha");

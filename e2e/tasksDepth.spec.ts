@@ -128,7 +128,7 @@ test("a task keeps several reminders", async ({ page }) => {
 test("the focus timer goes on counting while the app is closed", async ({ page }) => {
   await openTasks(page, (add) => add("Essay"));
   await rowAction(page, "Essay", "Focus");
-  await radio(page, "15 min").click();
+  await radio(page, "15").click();
   await button(page, "Start").click();
   await expect(text(page, "Focusing")).toBeVisible();
   await page.clock.setFixedTime(`${TODAY}T10:06:30Z`);

@@ -23,7 +23,7 @@ export const row = (page: Page, title: string) => button(page, new RegExp(`^${ti
 /** The headings and rows from top to bottom, as "Today: A, B; Done:". A recycled row's place in the page says nothing. */
 export function expectList(page: Page, outline: string) {
   const read = () =>
-    [...document.querySelectorAll("h2, [role=checkbox][aria-label]")]
+    [...document.querySelectorAll("h2:has([dir=auto]), [role=checkbox][aria-label]")]
       .filter((element) => element.checkVisibility() && !element.closest("[role=dialog]"))
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
       .map((element) => element.getAttribute("aria-label") ?? `; ${element.querySelector("[dir=auto]").textContent}:`)

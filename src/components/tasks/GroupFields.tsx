@@ -13,6 +13,7 @@ import { PickerField } from "../Field";
 import { Inline, Stack } from "../Layout";
 import { Select } from "../Menu";
 import { Sheet } from "../Sheet";
+import { ChipWrap } from "./ChipWrap";
 
 type Props = { values: TaskValues; onChange(changes: Partial<TaskValues>): unknown };
 type TagsProps = { known: string[]; initial: string[]; onChange(tags: string[]): unknown; onClose(): void };
@@ -73,15 +74,15 @@ function TagsSheet({ known, initial, onChange, onClose }: TagsProps) {
 
   return (
     <Sheet title="Tags" onClose={onClose} action={<Button label="Done" onPress={onClose} />}>
-      <Inline wrap style={styles.chips}>
+      <ChipWrap>
         {[...names].map(([key, name]) => {
           const selected = without(name).length < chosen.length;
           return <Chip key={key} label={`@${name}`} selected={selected} onPress={() => set(name, !selected)} />;
         })}
         <Chip label="New tag" icon="add" onPress={askForTag} />
-      </Inline>
+      </ChipWrap>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ pair: { alignItems: "flex-start" }, chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ pair: { alignItems: "flex-start" } });

@@ -7,8 +7,9 @@ import { deadlineLabel } from "../../services/tasks/labels";
 import { joinCaption } from "../../services/text";
 import { Chip } from "../Chip";
 import { Choice } from "../Choice";
-import { Inline, Stack } from "../Layout";
+import { Stack } from "../Layout";
 import { Text } from "../Text";
+import { ChipWrap } from "./ChipWrap";
 import { GrowingField } from "./GrowingField";
 
 type Props = {
@@ -45,7 +46,7 @@ export function QuickAddField({ draft, onSubmit, ...field }: Props) {
         <Choice label="Add as" hideLabel options={ways} value={draft.oneALine} onChange={draft.setOneALine} />
       )}
       {chips.length > 0 && (
-        <Inline wrap style={styles.chips}>
+        <ChipWrap>
           {chips.map(({ key, label }) => (
             <Chip
               key={key}
@@ -57,7 +58,7 @@ export function QuickAddField({ draft, onSubmit, ...field }: Props) {
               onPress={() => draft.dismiss(key)}
             />
           ))}
-        </Inline>
+        </ChipWrap>
       )}
       {tasks.length === 1 && tasks[0]?.title !== draft.text.trim().replace(/\s+/g, " ") && (
         <Text variant="caption" numberOfLines={2}>
@@ -75,4 +76,4 @@ export function QuickAddField({ draft, onSubmit, ...field }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 }, pasted: { maxHeight: 120 } });
+const styles = StyleSheet.create({ pasted: { maxHeight: 120 } });

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { useTimeOfDay, useToday } from "../../hooks/useClock";
 import { askToNotify } from "../../hooks/useReminderPermission";
@@ -13,11 +13,11 @@ import { Button } from "../Button";
 import { Chip } from "../Chip";
 import { Choice } from "../Choice";
 import { DateSheet } from "../DateField";
-import { Inline } from "../Layout";
 import { NotificationsOff } from "../NotificationsOff";
 import { Sheet } from "../Sheet";
 import { Text } from "../Text";
 import { Toggle } from "../Toggle";
+import { ChipWrap } from "./ChipWrap";
 import { CountField } from "./CountField";
 
 type Props = { values: TaskValues; onChange(changes: Partial<TaskValues>): unknown };
@@ -56,7 +56,7 @@ export function ReminderFields({ values, onChange }: Props) {
       <Toggle label="Reminder" value={reminder} onChange={toggle} />
       {reminder && (
         <>
-          <Inline wrap style={styles.chips}>
+          <ChipWrap>
             {leads.map((lead) => (
               <Chip
                 key={lead}
@@ -69,7 +69,7 @@ export function ReminderFields({ values, onChange }: Props) {
             {leads.length < MAX_REMINDERS && (
               <Chip label="Add a reminder" icon="add" onPress={() => setAsking("lead")} />
             )}
-          </Inline>
+          </ChipWrap>
           {hint && <Text variant="caption">{hint}</Text>}
           <NotificationsOff />
         </>
@@ -110,11 +110,11 @@ function LeadSheet({
   const valid = count !== null && count <= max ? count : null;
   return (
     <Sheet title="Add a reminder" onClose={onClose}>
-      <Inline wrap style={styles.chips}>
+      <ChipWrap>
         {USUAL_LEADS.filter((lead) => !taken.includes(lead)).map((lead) => (
           <Chip key={lead} label={leadLabel(lead)} onPress={() => onChoose(lead)} />
         ))}
-      </Inline>
+      </ChipWrap>
       <CountField label="Or this long before" value={valid} max={max} onChange={setCount} />
       <Choice label="Unit" hideLabel options={UNIT_OPTIONS} value={unit} onChange={setUnit} />
       <Button
@@ -125,5 +125,3 @@ function LeadSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

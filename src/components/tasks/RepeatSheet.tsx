@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import { useToday } from "../../hooks/useClock";
 import { themedStyles } from "../../hooks/useColors";
@@ -13,7 +14,6 @@ import { withRepeat, type Repeat } from "../../services/tasks/deadlines";
 import { joinCaption } from "../../services/text";
 import { radius, space } from "../../theme/metrics";
 import { Button } from "../Button";
-import { Chip } from "../Chip";
 import { Choice } from "../Choice";
 import { DateField } from "../DateField";
 import { Labelled } from "../Labelled";
@@ -21,6 +21,7 @@ import { Inline, Stack } from "../Layout";
 import { Select } from "../Menu";
 import { Sheet } from "../Sheet";
 import { Text } from "../Text";
+import { Touchable } from "../Touchable";
 import { CountField } from "./CountField";
 
 type Props = { task: Repeating; onChange(repeat: Repeat): unknown; onClose(): void };
@@ -120,16 +121,27 @@ function Weekdays({ fields, day, change }: PartProps) {
     change({ weekdays: chosen.includes(weekday) ? chosen.filter((other) => other !== weekday) : [...chosen, weekday] });
   return (
     <Labelled label="On">
-      <Inline wrap style={styles.chips}>
-        {weekdaysFrom(weekStart).map((weekday) => (
-          <Chip
-            key={weekday}
-            label={weekdayLabel(weekday)}
-            selected={chosen.includes(weekday)}
-            onPress={() => toggle(weekday)}
-          />
-        ))}
-      </Inline>
+      <View style={styles.week}>
+        {weekdaysFrom(weekStart).map((weekday) => {
+          const on = chosen.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              role="checkbox"
+              aria-label={weekdayLabel(weekday, "long")}
+              aria-checked={on}
+              onPress={() => toggle(weekday)}
+              style={styles.weekday}
+            >
+              <View style={[styles.disc, on && styles.chosen]}>
+                <Text variant={on ? "label" : "small"} tone={on ? "onFill" : "text"} maxFontSizeMultiplier={1.4}>
+                  {weekdayLabel(weekday, "narrow")}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
     </Labelled>
   );
 }
@@ -167,5 +179,16 @@ function MonthlyDay({ fields, change }: PartProps) {
 
 const useStyles = themedStyles((colors) => ({
   summary: { padding: space.md, borderRadius: radius.md, backgroundColor: colors.accentTint },
-  chips: { rowGap: 0 }
+  // Seven 44 px days need nearly all of a 320 px screen.
+  week: { flexDirection: "row", marginHorizontal: -10 },
+  weekday: { flex: 1, alignItems: "center", justifyContent: "center" },
+  disc: {
+    width: 38,
+    height: 38,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.field
+  },
+  chosen: { backgroundColor: colors.accentFill }
 }));

@@ -8,13 +8,14 @@ import type { TaskDetails } from "../../services/tasks/details";
 import { deadlineLabel } from "../../services/tasks/labels";
 import { MAX_DEPTH } from "../../services/tasks/limits";
 import { space } from "../../theme/metrics";
-import { Button, IconButton } from "../Button";
+import { Button } from "../Button";
 import { Card } from "../Card";
 import { Stack } from "../Layout";
 import { ProgressBar } from "../ProgressBar";
 import { SectionTitle } from "../Section";
 import { Text } from "../Text";
 import { Touchable } from "../Touchable";
+import { OptionsButton } from "./OptionsButton";
 import { SubtaskEntry } from "./SubtaskEntry";
 import { TaskCheckbox } from "./TaskCheckbox";
 import { TaskMenu } from "./TaskMenu";
@@ -81,7 +82,7 @@ function SubtaskLine({ subtask, onMenu }: { subtask: Subtask; onMenu(): void }) 
         </Text>
         {deadline !== "" && <Text variant="caption">{deadline}</Text>}
       </Touchable>
-      <IconButton label={`Options for ${subtask.title}`} icon="ellipsis-horizontal" tone="muted" onPress={onMenu} />
+      <OptionsButton title={subtask.title} onPress={onMenu} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { describeRepeat } from "../../services/repeat/words";
 import type { TaskValues } from "../../services/tasks/taskValues";
@@ -27,10 +27,12 @@ export function TaskFields({ values, onChange, dateError, brief = false }: Props
   const [expanded, setExpanded] = useState(!brief);
   const [repeating, setRepeating] = useState(false);
   const { dueDate, dueTime, priority, repeatRule, repeatFrom, repeatStart = null } = values;
+  // Large text puts the date and the time one under the other.
+  const half = { flexGrow: 1, flexShrink: 1, flexBasis: 150 * useWindowDimensions().fontScale };
   return (
     <>
       <Inline wrap style={styles.pair}>
-        <Stack style={styles.half}>
+        <Stack style={half}>
           <DateField
             label="Deadline"
             value={dueDate}
@@ -39,7 +41,7 @@ export function TaskFields({ values, onChange, dateError, brief = false }: Props
             onClear={() => onChange({ dueDate: null })}
           />
         </Stack>
-        <Stack style={styles.half}>
+        <Stack style={half}>
           <TimeField
             label="Time"
             value={dueTime}
@@ -81,4 +83,4 @@ export function TaskFields({ values, onChange, dateError, brief = false }: Props
   );
 }
 
-const styles = StyleSheet.create({ pair: { alignItems: "flex-start" }, half: { flexGrow: 1, flexBasis: 150 } });
+const styles = StyleSheet.create({ pair: { alignItems: "flex-start" } });

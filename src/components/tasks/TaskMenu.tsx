@@ -8,10 +8,11 @@ import { useCore } from "../../hooks/useCore";
 import type { Task } from "../../services/database/schema";
 import { shiftDay } from "../../services/dates";
 import { reorderTasks } from "../../services/tasks/handling";
-import { Chip, ChipRow } from "../Chip";
+import { Chip } from "../Chip";
 import { MenuLine, type MenuItem } from "../Menu";
 import { Sheet } from "../Sheet";
 import { ChangeSheet, type ChangeKind } from "./ChangeSheet";
+import { ChipWrap } from "./ChipWrap";
 
 type Props = {
   task: Pick<Task, "id" | "title" | "status" | "dueDate" | "priority"> & { repeats: 0 | 1; parentTitle: string | null };
@@ -47,12 +48,12 @@ export function TaskMenu({ task, peers = [], onSelect, onClose }: Props) {
   return (
     <Sheet title={task.title} onClose={onClose}>
       {open && (
-        <ChipRow>
+        <ChipWrap>
           {day("Today", 0)}
           {day("Tomorrow", 1)}
           {day("In a week", 7)}
-          <Chip label="Pick a date" icon="calendar-outline" onPress={() => setChanging("date")} />
-        </ChipRow>
+          <Chip label="Date…" aria-label="Pick a date" onPress={() => setChanging("date")} />
+        </ChipWrap>
       )}
       <View>
         {open && task.repeats === 1 && line("Skip this one", "play-skip-forward-outline", () => actions.skip(id))}

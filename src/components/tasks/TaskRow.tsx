@@ -7,9 +7,9 @@ import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import { themedStyles } from "../../hooks/useColors";
 import type { ListedTask } from "../../services/tasks/listedTasks";
 import { radius, shadow, space } from "../../theme/metrics";
-import { IconButton } from "../Button";
 import { Touchable } from "../Touchable";
 import { DragHandle } from "./DragParts";
+import { OptionsButton } from "./OptionsButton";
 import { SwipeToDelete } from "./SwipeToDelete";
 import { SelectionMark, TaskCheckbox } from "./TaskCheckbox";
 import { factsOf, spokenLabel, TaskWords, type FactContext } from "./TaskWords";
@@ -62,12 +62,7 @@ export const TaskRow = memo(function TaskRow({ task, onMenu, onSelect, selected,
         >
           <TaskWords task={task} facts={facts} />
         </Touchable>
-        <IconButton
-          label={`Options for ${task.title}`}
-          icon="ellipsis-horizontal"
-          tone="muted"
-          onPress={() => onMenu(task)}
-        />
+        <OptionsButton title={task.title} onPress={() => onMenu(task)} />
         {drag && <DragHandle id={task.id} controls={drag} />}
       </View>
     </SwipeToDelete>

@@ -29,7 +29,7 @@ import {
 } from "../../services/tasks/focusTimer";
 import { space } from "../../theme/metrics";
 
-const LENGTHS = [5, 15, 25, 45, 60].map((value) => ({ value, label: `${value} min` }));
+const LENGTHS = [5, 15, 25, 45, 60].map((value) => ({ value, label: String(value) }));
 const USUAL_MINUTES = 25;
 const EXTRA_MINUTES = 5;
 
@@ -86,8 +86,8 @@ function Ready({ id, other }: { id: string; other: (FocusTimer & { title: string
 
   return (
     <>
-      <FocusDial leftMs={minutes * 60_000} lengthMs={minutes * 60_000} caption="Ready when you are" />
-      <Choice label="Length" options={LENGTHS} value={minutes} onChange={setMinutes} />
+      <FocusDial leftMs={minutes * 60_000} lengthMs={minutes * 60_000} caption="Ready" />
+      <Choice label="Minutes" options={LENGTHS} value={minutes} onChange={setMinutes} />
       <Button label="Start" icon="play" onPress={start} />
     </>
   );

@@ -61,7 +61,7 @@ function TaskEditor({ task, navigation }: { task: TaskDetails; navigation: Navig
   return (
     <Page
       title={parentId ? "Subtask" : "Task"}
-      subtitle="Changes are saved as you go."
+      subtitle="Saved as you go"
       actions={
         <>
           {open && (

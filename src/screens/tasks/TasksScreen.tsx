@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { AddButton, Button, IconButton } from "../../components/Button";
+import { AddButton, IconButton } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { SearchField } from "../../components/Field";
 import { Loaded } from "../../components/Loaded";
@@ -32,7 +32,7 @@ export function TasksScreen() {
 
   const actions = selection.ids ? (
     <>
-      <Button label="Select all" variant="plain" onPress={selectAll} />
+      <IconButton label="Select all" icon="checkmark-done-outline" onPress={selectAll} />
       <IconButton label="Stop selecting" icon="close" onPress={selection.end} />
     </>
   ) : (
