@@ -1,3 +1,8 @@
+import { useReadingQueue } from "../../hooks/recognition/useReadingQueue";
+import { ReaderSurface } from "../../platform/recognition";
+
+/** Mount it once. It shows nothing. */
 export function RecognitionHost() {
-  return null;
+  useReadingQueue();
+  return <ReaderSurface />;
 }

@@ -1,14 +1,22 @@
 import type { TextLine } from "../../types/geometry";
 
-/** The pieces of one printed row, such as a label and its amount, joined by spaces. */
-export type PrintedRow = { text: string; height: number };
+/** `continuesRow` marks a line printed beside the one before it. `unsure` marks one with a doubtful character. */
+export type ReadLine = TextLine & { continuesRow?: boolean; unsure?: boolean };
 
-/** Joins each line to the one before it when it carries on along the same row. `lines` are in reading order. */
-export function printedRows(lines: TextLine[]): PrintedRow[] {
-  return lines.map(({ text }) => ({ text, height: 1 }));
+/** The pieces of one printed row, such as a label and its amount, with their text joined by spaces. */
+export type PrintedRow = { text: string; pieces: ReadLine[] };
+
+export function printedRows(lines: ReadLine[]): PrintedRow[] {
+  const rows: ReadLine[][] = [];
+  for (const line of lines) {
+    const row = line.continuesRow ? rows.at(-1) : undefined;
+    if (row) row.push(line);
+    else rows.push([line]);
+  }
+  return rows.map((pieces) => ({ text: pieces.map(({ text }) => text).join(" "), pieces }));
 }
 
-export function plainText(lines: TextLine[]) {
+export function plainText(lines: ReadLine[]) {
   return printedRows(lines)
     .map(({ text }) => text)
     .join("\n");

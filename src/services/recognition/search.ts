@@ -4,7 +4,7 @@ import { isAmong } from "../database/bulk";
 import type { Sql } from "../database/database";
 import { pageReadings, pageWords, scanPages, storedFiles } from "../database/schema";
 import { containsWords, foldText, searchWords } from "../text";
-import { printedRows } from "./rows";
+import { plainText, printedRows, type ReadLine } from "./rows";
 
 /** The printed row that holds most of a search, and its page, counted from 1. */
 export type ScanTextMatch = { line: string; page: number };
@@ -35,10 +35,21 @@ export async function searchScanText(sql: Sql, query: string, fileIds: string[])
     .orderBy(asc(scanPages.position));
   for (const { fileId, position, lines } of pages) {
     for (const { text } of printedRows(lines)) {
-      const folded = foldText(text);
+      const folded = spellingsOf(text);
       const found = words.filter((word) => folded.includes(word)).length;
       if (found > (best.get(fileId)?.found ?? 0)) best.set(fileId, { line: text, page: position + 1, found });
     }
   }
   return new Map<string, ScanTextMatch>(Array.from(best, ([fileId, { line, page }]) => [fileId, { line, page }]));
+}
+
+/** What `pageWords` holds for a page. */
+export function searchableWords(lines: ReadLine[]) {
+  return [...new Set(spellingsOf(plainText(lines)).split(/\s+/))].join(" ");
+}
+
+/** The recogniser has no ß and reads it as B, so "StraBe" is also found as "strasse". */
+function spellingsOf(text: string) {
+  const withSharpS = text.match(/\S*[aeiouäü]B\S*/g) ?? [];
+  return foldText([text, ...withSharpS.map((word) => word.replace(/([aeiouäü])B/g, "$1ß"))].join(" "));
 }

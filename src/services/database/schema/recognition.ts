@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-import type { TextLine } from "../../../types/geometry";
+import type { ReadLine } from "../../recognition/rows";
 import { scanPages } from "./scans";
 
 const pageId = () =>
@@ -11,7 +11,7 @@ const pageId = () =>
 /** What was read on a page, in reading order. A page without a row has not been read. */
 export const pageReadings = sqliteTable("page_readings", {
   pageId: pageId(),
-  lines: text({ mode: "json" }).$type<TextLine[]>().notNull()
+  lines: text({ mode: "json" }).$type<ReadLine[]>().notNull()
 });
 
 /** A read page's distinct words, folded. They have a table of their own so that a search passes over few bytes. */
