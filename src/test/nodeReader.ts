@@ -1,9 +1,13 @@
 import { prepareModels } from "../../scripts/recognition/models";
+import type { Core } from "../services/core";
 import { UserError } from "../services/errors";
 import { openNetworks } from "../services/recognition/engine/networks";
 import { readPage } from "../services/recognition/engine/readPage";
+import type { QueueTools } from "../services/recognition/queue";
 import { decodeWithSkia, disposing, readImage } from "../services/scanner/imaging/skia";
-import { nodeGraphics } from "./nodeScanEngine";
+import { rebuildScanPdf } from "../services/scanner/scanPdf";
+import { readStored } from "../services/storage/bytes";
+import { nodeGraphics, nodeScanEngine } from "./nodeScanEngine";
 
 let opening: ReturnType<typeof openNetworks> | undefined;
 
@@ -19,5 +23,20 @@ export async function openNodeReader() {
       picture.close();
       return readPage(networks, pixels, onProgress);
     }
+  };
+}
+
+/** What the app gives its queue, in Node. */
+export async function nodeQueueTools(core: Core): Promise<QueueTools> {
+  const engine = await nodeScanEngine();
+  return {
+    openReader: () => ({
+      read: async (imageUri, onProgress) =>
+        (await openNodeReader()).read(await readStored(core.files, imageUri), onProgress),
+      close() {}
+    }),
+    rebuildPdf: (fileId) => rebuildScanPdf(core, engine, fileId),
+    isAutomatic: () => true,
+    onProgress() {}
   };
 }

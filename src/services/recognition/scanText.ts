@@ -11,6 +11,9 @@ export type ScanText = NonNullable<Awaited<ReturnType<typeof scanTextOf>>>;
 /** An `unread` page waits to be asked for. A page whose words could not go into the PDF has `failed` with its text. */
 export type PageState = "unread" | "waiting" | "failed" | "read";
 
+/** A longer scan is a pile of receipts, or no receipt, and has no one total. */
+const MOST_RECEIPT_PAGES = 4;
+
 /** How far each page of a scan has got, and what it says. Null when the scan has been deleted. */
 export async function scanTextOf(core: Core, fileId: string, options: { dayFirst: boolean; automatic: boolean }) {
   const { file, entry, pages } = await core.db.read(async (sql) => ({
@@ -37,7 +40,7 @@ export async function scanTextOf(core: Core, fileId: string, options: { dayFirst
   }
   // The total may be on a page that is still to come.
   const complete = pages.length > 0 && pages.every(({ lines }) => lines);
-  const allLines = pages.flatMap(({ lines }) => lines ?? []);
+  const allLines = pages.length > MOST_RECEIPT_PAGES ? [] : pages.flatMap(({ lines }) => lines ?? []);
   return {
     file,
     /** The money entry that already has this scan as its receipt. */

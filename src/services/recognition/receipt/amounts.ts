@@ -21,12 +21,15 @@ export function moneyRows(rows: PrintedRow[]): MoneyRow[] {
   return rows.flatMap((row, index) => {
     const above = rows[index - 1];
     const usual = hasCents ? WITH_CENTS : WHOLE;
+    const plain = amountsIn(row, usual);
+    const amounts = plain.length > 0 ? plain : amountsIn(row, WITH_DASH);
+    const amount = amounts.at(-1);
+    if (amount === undefined) return [];
     const labelledAbove = above && !/[a-z]{4}/i.test(row.text) && amountsIn(above, usual).length === 0;
     const kind = kindOf(row.text) ?? (labelledAbove ? kindOf(above.text) : null) ?? "item";
-    const plain = amountsIn(row, usual);
-    const amounts = plain.length === 0 && kind !== "item" ? amountsIn(row, WITH_DASH) : plain;
-    const amount = amounts.at(-1);
-    return amount === undefined ? [] : [{ kind, amount, amounts, unsure: Boolean(row.pieces.at(-1)?.unsure) }];
+    return plain.length === 0 && kind === "item"
+      ? []
+      : [{ kind, amount, amounts, unsure: Boolean(row.pieces.at(-1)?.unsure) }];
   });
 }
 

@@ -25,7 +25,7 @@ const eitherOrder = (a: string, b: string, year: string): Parts[] => [
 const FORMS: Form[] = [
   { pattern: /(?:^|\D)(20\d\d) ?[-/.] ?(\d\d?) ?[-/.] ?(\d\d?)(?!\d)/g, votes: 2, readings: (y, m, d) => [[y, m, d]] },
   {
-    pattern: new RegExp(String.raw`(?:^|[^\d/-]|\D[/-])(\d\d?) ?([-/.]) ?(\d\d?) ?\2 ?${YEAR}(?![-/]\d{3})`, "g"),
+    pattern: new RegExp(String.raw`(?:^|[^\d/-]|\D[/-])(\d\d?) ?([-/.]) ?(\d\d?) ?\2 ?${YEAR}(?![-/]\d)`, "g"),
     votes: 2,
     // Only those who put the day first write dates with points.
     readings: (a, mark, b, year) => eitherOrder(a, b, year).slice(0, mark === "." ? 1 : 2)
@@ -68,11 +68,15 @@ export function dateOf(rows: PrintedRow[], dayFirst: boolean, today: string) {
 
 function datesIn({ text, pieces }: PrintedRow) {
   const row = foldText(text);
-  if (OTHER_DAY.test(row.slice(0, row.search(/\d[-/. ]/)))) return [];
+  if (!/\d\d/.test(row)) return [];
   const support = Number(LABEL.test(row)) + Number(row.search(TIME) >= 0);
   // A date can be split over two pieces, but a row's other figures can also run into it.
   const inPieces = pieces.flatMap((piece) => datesInText(piece.text, support - (piece.unsure ? 0.75 : 0)));
-  return inPieces.length > 0 ? inPieces : datesInText(text, support - 0.75);
+  const dates = inPieces.length > 0 ? inPieces : datesInText(text, support - 0.75);
+  // An expiry or due date gets no vote, but may still show the order of day and month.
+  return OTHER_DAY.test(row.slice(0, row.search(/\d[-/.]\d|\d{4}/)))
+    ? dates.map((date) => ({ ...date, weight: 0 }))
+    : dates;
 }
 
 function datesInText(text: string, support: number) {

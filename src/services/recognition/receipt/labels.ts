@@ -5,6 +5,7 @@ export type RowKind = "item" | "subtotal" | "extra" | "rounding" | "total" | "du
 
 /** Letters that worn print and the recogniser turn into one another. */
 const LOOK_ALIKES = ["il1t", "o0uqd", "s5", "b8", "e8", "mnh", "cl", "cg", "ae", "as", "yv"];
+const CONFUSED = new Set(LOOK_ALIKES.flatMap((group) => [...group].flatMap((a) => [...group].map((b) => a + b))));
 
 const TOTAL = words("total totaal totale summe gesamt jumlah importe montant");
 const DUE = words(`payable topay amountdue amtdue balancedue grandtotal nettotal netttotal finaltotal rounded totaldue
@@ -22,7 +23,10 @@ const PAID = words(`cash tender tend paid payment received accepted card visa ma
 
 /** What a row's words say that its amount is. Null when they say nothing. */
 export function kindOf(text: string): RowKind | null {
-  const tokens = foldText(text).match(/[a-z0-9]*[a-z][a-z0-9]*/g) ?? [];
+  const tokens =
+    foldText(text)
+      .replace(/\d+ ?items?/, "")
+      .match(/[a-z0-9]*[a-z][a-z0-9]*/g) ?? [];
   const says = (some: string[]) => some.some((word) => mentions(tokens, word));
   const total = says(TOTAL);
   if (says(CHANGE)) return "change";
@@ -43,18 +47,20 @@ function inclusiveKind(text: string) {
 /** A short word must stand alone. A longer one may run into its neighbours, and have more letters misread. */
 function mentions(tokens: string[], word: string) {
   if (word.length <= 3) return tokens.includes(word);
-  if (word.length === 4) return tokens.some((token) => token.length === 4 && misreadings(token, 0, word) <= 0.3);
+  if (word.length === 4) return tokens.some((token) => token.length === 4 && isMisread(token, 0, word, 0.3));
   const letters = tokens.join("");
   const allowed = word === "total" || word.length > 7 ? 1 : 0.6;
-  return Array.from(letters).some((_, start) => misreadings(letters, start, word) <= allowed);
+  return Array.from(letters).some((_, start) => isMisread(letters, start, word, allowed));
 }
 
-function misreadings(letters: string, start: number, word: string) {
-  return Array.from(word).reduce((sum, wanted, index) => {
-    const found = letters[start + index] ?? " ";
-    if (found === wanted) return sum;
-    return sum + (LOOK_ALIKES.some((group) => group.includes(found) && group.includes(wanted)) ? 0.3 : 1);
-  }, 0);
+/** A look-alike counts as 0.3 of a wrong letter. */
+function isMisread(letters: string, start: number, word: string, allowed: number) {
+  let wrong = 0;
+  for (let index = 0; index < word.length && wrong <= allowed; index++) {
+    const [found, wanted] = [letters.charAt(start + index), word.charAt(index)];
+    if (found !== wanted) wrong += CONFUSED.has(found + wanted) ? 0.3 : 1;
+  }
+  return wrong <= allowed;
 }
 
 function words(list: string) {

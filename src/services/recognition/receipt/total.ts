@@ -4,7 +4,7 @@ import { clearWinner } from "./votes";
 
 /** What the bill comes to, like "12.34". Its label, the payment and the bill's own sums each vote. */
 export function totalOf(printed: PrintedRow[]) {
-  const rows = moneyRows(printed);
+  const rows = moneyRows(printed).map(withPaymentNamed);
   const totals = totalRows(rows);
   const payments = paymentsIn(rows);
   const rounding = Math.abs(rows.find(({ kind }) => kind === "rounding")?.amount ?? 0);
@@ -14,6 +14,7 @@ export function totalOf(printed: PrintedRow[]) {
   function votesFor(amount: number) {
     const labelled = totals.filter((row) => row.amount === amount);
     const printings = rows.filter((row) => row.amounts.some((other) => Math.abs(other) === amount));
+    const repeats = printings.length - Number(printings.some(({ kind }) => /^(total|due|paid)$/.test(kind)));
     const label = last?.amount === amount || labelled.some(({ kind }) => kind === "due") ? 3 : 2;
     // A bill that shows no rounded total is paid a few cents off.
     const paidRounded = labelled.length > 0 && payments.some((paid) => Math.abs(paid - amount) === rounding);
@@ -22,8 +23,8 @@ export function totalOf(printed: PrintedRow[]) {
       (labelled.length > 0 ? label : 0) +
       (payments.includes(amount) ? 2.5 : paidRounded ? 2 : 0) +
       (isSumIn(bill, amount) ? 1.5 : 0) +
-      Math.min(1.5, 0.5 * (printings.length - (labelled.length > 0 ? 1 : 0))) -
-      (printings.every(({ unsure }) => unsure) ? 0.5 : 0) -
+      Math.min(1.5, 0.5 * repeats) -
+      (printings.length > 0 && printings.every(({ unsure }) => unsure) ? 0.5 : 0) -
       (carriedOn ? 4 : 0)
     );
   }
@@ -32,6 +33,16 @@ export function totalOf(printed: PrintedRow[]) {
   const amounts = new Set([...totals.map(({ amount }) => amount), ...payments].filter((amount) => amount > 0));
   const best = clearWinner(new Map(Array.from(amounts, (amount) => [amount, votesFor(amount)])), 3, 1);
   return best === null ? null : (best / 100).toFixed(2);
+}
+
+/** The cash or change row may have an odd or unreadable label. It still shows by what their difference comes to. */
+function withPaymentNamed(row: MoneyRow, index: number, rows: MoneyRow[]): MoneyRow {
+  const [before, after] = [rows[index - 1], rows[index + 1]];
+  const isBilled = (amount: number) =>
+    rows.slice(0, index).some((other) => /total|due/.test(other.kind) && other.amount === amount);
+  if (row.kind !== "item") return row;
+  if (before?.kind === "paid" && isBilled(before.amount - row.amount)) return { ...row, kind: "change" };
+  return after?.kind === "change" && isBilled(row.amount - after.amount) ? { ...row, kind: "paid" } : row;
 }
 
 /** Once the bill is paid, "total" heads a tax table or what is left to pay, unless a tip was added since. */
