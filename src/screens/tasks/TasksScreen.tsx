@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
-import { AddButton, IconButton } from "../../components/Button";
+import { AddButton, Button, IconButton } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
 import { SearchField } from "../../components/Field";
 import { Loaded } from "../../components/Loaded";
@@ -49,7 +49,12 @@ export function TasksScreen() {
         items={[
           hasTasks && { label: "Select tasks", icon: "checkmark-done-outline", onPress: () => selection.start() },
           { label: "Lists and tags", icon: "albums-outline", onPress: () => navigation.navigate("TaskGroups") },
-          { label: "Recently deleted", icon: "trash-outline", onPress: () => navigation.navigate("DeletedTasks") }
+          { label: "Recently deleted", icon: "trash-outline", onPress: () => navigation.navigate("DeletedTasks") },
+          {
+            label: "Import and export",
+            icon: "swap-vertical-outline",
+            onPress: () => navigation.navigate("TaskTransfer")
+          }
         ]}
       />
     </>
@@ -63,12 +68,15 @@ export function TasksScreen() {
       action={{ label: "Show all tasks", onPress: clearFilter }}
     />
   ) : (
-    <EmptyState
-      icon="checkbox-outline"
-      title="No tasks yet"
-      message="Write one as you would say it, such as “Call the dentist Friday 9am”."
-      action={{ label: "Add a task", onPress: () => setAdding(true) }}
-    />
+    <>
+      <EmptyState
+        icon="checkbox-outline"
+        title="No tasks yet"
+        message="Write one as you would say it, such as “Call the dentist Friday 9am”."
+        action={{ label: "Add a task", onPress: () => setAdding(true) }}
+      />
+      <Button label="Import from another app" variant="plain" onPress={() => navigation.navigate("TaskTransfer")} />
+    </>
   );
 
   return (
