@@ -6,7 +6,7 @@ import { openSeeded, runSql } from "./support/seed";
 import { button, expect, field, openApp, test, text } from "./support/test";
 
 const radio = (page, name) => page.getByRole("radio", { name, exact: true });
-const cards = (page) => page.getByRole("button", { name: /Today$/ });
+const cards = (page) => page.getByRole("button", { name: /(Today|Yesterday)$/ });
 
 async function startNote(page) {
   await openApp(page, "/notes");
@@ -134,4 +134,25 @@ test("deleting the folder on show moves its notes to Unfiled", async ({ page }) 
   await expect(radio(page, "All")).toBeChecked();
   await radio(page, "Unfiled").click();
   await expect(cards(page)).toHaveText([/Plan/]);
+});
+
+test("a long list scrolls to its end, keeps its place around the editor, and starts a search from the top", async ({
+  page
+}) => {
+  await openSeeded(page, "/notes", async (core) => {
+    for (let number = 1; number <= 100; number++) {
+      core.setNow(new Date(core.now().getTime() + 1));
+      await saveNote(core, core.newId(), blankNote({ title: `Idea ${number}.` }));
+    }
+  });
+  await cards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(text(page, "Idea 1.")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await button(page, /^Idea 3\./).click();
+  await button(page, "Back").click();
+  await expect(text(page, "Idea 3.")).toBeInViewport();
+  await page.getByRole("searchbox").fill("idea");
+  await expect(text(page, "Idea 100.")).toBeInViewport();
 });

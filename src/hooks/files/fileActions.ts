@@ -1,4 +1,4 @@
-import { shareFile } from "../../platform/sharing";
+import { clearSharedCopies, shareFile } from "../../platform/sharing";
 import type { Core } from "../../services/core";
 import type { StoredFile } from "../../services/database/schema";
 import { deleteFile, renameFile } from "../../services/files/fileChanges";
@@ -30,5 +30,7 @@ export async function askToDeleteFile(core: Core, file: StoredFile) {
   const warning = `This file is ${uses.join(" and ")}. Deleting it also removes that link, and can't be undone.`;
   if (!(await confirmDelete(`“${file.name}”`, uses.length > 0 ? warning : undefined))) return false;
   await deleteFile(core, file.id);
+  // Sharing it may have left a copy in the cache.
+  clearSharedCopies();
   return true;
 }

@@ -34,7 +34,8 @@ export const notes = sqliteTable(
     body: text().notNull()
   },
   (table) => [
-    index("notes_by_recency").on(table.pinned, table.updatedAt, table.foldedTitle),
+    // A search reads this index alone, in the order of the list, and stops once a page is full.
+    index("notes_by_recency").on(table.pinned, table.updatedAt, table.foldedTitle, table.searchText),
     index("notes_by_folder").on(table.folderId, table.pinned, table.updatedAt),
     index("notes_by_category").on(table.categoryId, table.pinned, table.updatedAt),
     index("notes_by_change").on(table.updatedAt),
