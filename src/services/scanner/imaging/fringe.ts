@@ -20,23 +20,25 @@ export function findFringe({ width, height }: Grid, darkest: Int32Array, light: 
     { start: 0, along: width, inward: 1, length: height },
     { start: width - 1, along: width, inward: -1, length: height }
   ];
+  const lightAt = (cell: number) => (light[cell] ?? 0) >> LUMA_SHIFT;
+  const isDark = (cell: number) => darkest[cell]! < lightAt(cell) * PAPER_LEVEL;
+
   for (const { start, along, inward, length } of edges) {
     const depths = Array.from({ length }, (_, position) => {
       const cell = start + position * along;
-      const paper = ((light[cell + deepest * inward] ?? 0) >> LUMA_SHIFT) * PAPER_LEVEL;
       // A white desk shows only as the line of the paper's edge, a cell or two in.
-      let depth = [0, 1, 2].findIndex((skipped) => darkest[cell + skipped * inward]! < paper);
+      let depth = [0, 1, 2].findIndex((skipped) => isDark(cell + skipped * inward));
       if (depth < 0) return 0;
-      while (depth <= deepest && darkest[cell + depth * inward]! < paper) depth++;
+      while (depth <= deepest && isDark(cell + depth * inward)) depth++;
       return depth > deepest ? 0 : depth;
     });
-    // A shadow crossing the edge breaks a sliver for a cell or two.
-    for (let position = 1; position < length - 2; position++)
-      if (depths[position - 1] && !depths[position] && depths[position - 1]! <= 3)
-        depths[position] = Math.min(depths[position - 1]!, Math.max(...depths.slice(position + 1, position + 4)));
     for (let from = 0, to = 0; from < length; from = ++to) {
       while (depths[to]) to++;
-      const isSliver = to - from >= length * SHORTEST_SLIVER || from <= deepest || to >= length - deepest;
+      const [before, after] = [lightAt(start + (from - 3) * along), lightAt(start + (to + 2) * along)];
+      // The tip of a shadow that slants off the page is narrow enough to pass for ink.
+      const isShadowTip = Math.min(before, after) < Math.max(before, after) * PAPER_LEVEL;
+      const isInCorner = from <= deepest || to >= length - deepest;
+      const isSliver = to - from >= length * SHORTEST_SLIVER || isInCorner || isShadowTip;
       for (let position = from; position < to; position++) {
         const depth = isSliver || depths[position] === 1 ? depths[position]! : 0;
         for (let step = 0; step < depth; step++) fringe[start + position * along + step * inward] = 1;

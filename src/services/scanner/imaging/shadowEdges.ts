@@ -9,8 +9,8 @@ import type { Lighting } from "./lighting";
 export type ShadowEdge = { x: number; y: number; alongX: number; alongY: number };
 
 const HARD_STEP = 1.15;
-/** In cells. */
-const SEARCH_STEPS = [0.3, 0.6, 1, 1.4, 1.9];
+/** In cells: far enough to get off a stroke that runs the same way as the edge. */
+const SEARCH_STEPS = [0.4, 0.9, 1.5, 2.3, 3.2, 4.2, 5.4];
 
 /** `ground` is `bare` after erring to the dark side. */
 export async function findShadowEdges(grid: Grid, bare: Int32Array, ground: Int32Array, paper: Int32Array) {
@@ -53,8 +53,8 @@ export async function matchShadowEdges({ data, width, height }: Pixels, lighting
         let ahead = data[at + 1]!;
         let behind = ahead;
         for (let step = 0; step < jumps.length; step++) {
-          ahead = Math.max(ahead, data[at + 1 + jumps[step]!]!);
-          behind = Math.max(behind, data[at + 1 - jumps[step]!]!);
+          ahead = Math.max(ahead, data[at + 1 + jumps[step]!] ?? 0);
+          behind = Math.max(behind, data[at + 1 - jumps[step]!] ?? 0);
         }
         // If the direction is a little off, one side strays into the light. The other does not.
         const paper = Math.min(ahead, behind) * 0.97;
