@@ -78,6 +78,15 @@ test("what is transparent becomes white, and PNG and WebP sizes are read from th
   }
 });
 
+test.each([200, 130, 75, 33])("shrinking to %i pixels averages fine stripes to an even grey", async (longSide) => {
+  const data = Uint8Array.from({ length: 800 * 800 * 4 }, (_, at) => (at % 4 === 3 || (at >> 2) % 4 === 0 ? 255 : 0));
+  const png = imageOf(await nodeGraphics(), { data, width: 800, height: 800 }).encodeToBytes();
+  const thumbnail = await rig.engine.thumbnail(rig.files, await rig.addFile(png, "png"), longSide);
+  const { data: shrunk, width } = await pixelsOf(thumbnail.bytes);
+  expect(width).toBe(longSide);
+  expect(shrunk.filter((value, at) => at % 4 === 0 && Math.abs(value - 64) > 6)).toHaveLength(0);
+});
+
 function claimingSize(jpeg, width, height) {
   const bytes = Buffer.from(jpeg);
   const frame = bytes.indexOf(Buffer.from([0xff, 0xc0]));

@@ -1,7 +1,8 @@
-import type { ImageInfo, SkCanvas, SkImage, SkRect } from "@shopify/react-native-skia";
+import type { ImageInfo, SkCanvas, SkImage } from "@shopify/react-native-skia";
 
 import type { Pixels } from "../../../types/geometry";
 import type { Graphics, Picture, Size } from "./device";
+import { areaOf, scaled } from "./sizes";
 
 // Skia's enums, by value: importing them would load its React bindings.
 export const CLAMP = 0;
@@ -12,6 +13,9 @@ const NEAREST_MIPMAP = 1;
 const JPEG = 3;
 const RGBA_8888 = 4;
 const PREMULTIPLIED = 2;
+
+/** More than any page needs. */
+const MAX_KEPT_PIXELS = 17_000_000;
 
 type Disposable = { dispose(): void };
 
@@ -59,7 +63,12 @@ export function decodeWithSkia(graphics: Graphics, bytes: Uint8Array): Promise<P
     const encoded = graphics.skia.Image.MakeImageFromEncoded(own(graphics.skia.Data.fromBytes(tight(bytes))));
     if (!encoded) return null;
     // A phone decodes on first use, and again on each use of a large image, so keep the pixels instead.
-    const whole = await resized(graphics, own(encoded), sizeOf(encoded));
+    const size = sizeOf(own(encoded));
+    const whole = await resized(
+      graphics,
+      encoded,
+      scaled(size, Math.sqrt(Math.min(1, MAX_KEPT_PIXELS / areaOf(size))))
+    );
     return {
       ...sizeOf(whole),
       imageAt: (size) => resized(graphics, whole, size),
@@ -77,16 +86,18 @@ export function sizeOf(image: SkImage): Size {
 function resized({ skia, aside }: Graphics, image: SkImage, size: Size) {
   return disposing(async (own) => {
     const surface = own(skia.Surface.Make(size.width, size.height));
-    const [from, to] = [sizeOf(image), size].map(({ width, height }) => ({ x: 0, y: 0, width, height }));
-    await aside(drawOnWhite, surface.getCanvas(), image, from!, to!, LINEAR, NEAREST_MIPMAP);
+    const canvas = surface.getCanvas();
+    canvas.scale(size.width / image.width(), size.height / image.height());
+    await aside(drawOnWhite, canvas, image, LINEAR, NEAREST_MIPMAP);
     return surface.makeImageSnapshot();
   });
 }
 
-function drawOnWhite(canvas: SkCanvas, image: SkImage, from: SkRect, to: SkRect, filter: number, mipmap: number) {
+function drawOnWhite(canvas: SkCanvas, image: SkImage, filter: number, mipmap: number) {
   "worklet";
   canvas.clear(Float32Array.of(1, 1, 1, 1));
-  canvas.drawImageRectOptions(image, from, to, filter, mipmap);
+  // Drawing into a rectangle instead would silently skip the mipmaps.
+  canvas.drawImageOptions(image, 0, 0, filter, mipmap);
 }
 
 function encodeImage(image: SkImage, format: number, quality: number) {

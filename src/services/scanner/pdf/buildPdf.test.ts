@@ -60,7 +60,7 @@ test("documents fit the locale's paper, turned to suit each page, and are never 
     [210, 297]
   ]);
   const shapes = imagesIn(pdf).map(([, width, height]) => width / height);
-expect(shapes).toEqual([420 / 594, 594 / 420, 1].map((shape) => expect.closeTo(shape, 1)));
+  expect(shapes).toEqual([420 / 594, 594 / 420, 1].map((shape) => expect.closeTo(shape, 1)));
   expect(sheetsIn(await rig.pdfOf([pages[0]], { paper: "letter" }))).toEqual([[215.9, 279.4]]);
 });
 
