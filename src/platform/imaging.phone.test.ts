@@ -12,7 +12,11 @@ import { openDeviceCore } from "./openDeviceCore";
 const mockSkia = {};
 const mockWorklets = new Set();
 
-jest.mock("@shopify/react-native-skia", () => ({ Skia: mockSkia }));
+jest.mock("@shopify/react-native-skia", () => ({
+  get Skia() {
+    return mockSkia;
+  }
+}));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: "jpeg" }

@@ -19,7 +19,10 @@ export async function encodeBilevelPng({ data, width, height }: BitRows, breathe
   const parts: Uint8Array[] = [];
   const zlib = new Zlib({ level: 4 }, (part) => parts.push(part));
   for (let start = 0; start < data.length; start += SLICE_BYTES) {
-    zlib.push(data.subarray(start, start + SLICE_BYTES) as Uint8Array, start + SLICE_BYTES >= data.length);
+    const isLast = start + SLICE_BYTES >= data.length;
+    zlib.push(data.subarray(start, start + SLICE_BYTES) as Uint8Array, isLast);
+    // Left alone, fflate saves up the first 96 KB and compresses them in one go.
+    if (!isLast) zlib.flush();
     await breathe();
   }
   const header = new Uint8Array(13);

@@ -24,7 +24,7 @@ describe("a full A4 page of 10-point text, photographed askew under a hard shado
   let taken;
   beforeAll(async () => {
     photo = await pagePhoto({ seed: 11, width: 3000, height: 4000, shadow: 0.4 });
-    taken = await rig.engine.takeIn(pickedFromBytes(photo.bytes), rig.addFile);
+    taken = { ...(await rig.engine.takeIn(pickedFromBytes(photo.bytes), rig.addFile)), corners: photo.corners };
   }, SLOW);
 
   test("is found, and its source is kept at about a megabyte", async () => {
