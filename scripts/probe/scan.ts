@@ -5,7 +5,7 @@ import { UserError } from "../../src/services/errors";
 import { readWaitingPages } from "../../src/services/recognition/queue";
 import { addPhotos, filterAllPages } from "../../src/services/scanner/draftEdits";
 import { startDraft } from "../../src/services/scanner/draftLifecycle";
-import { paperFor, type PageFilter} from "../../src/services/scanner/engine";
+import { paperFor, type PageFilter } from "../../src/services/scanner/engine";
 import { saveDraft } from "../../src/services/scanner/saveDraft";
 import { readScan } from "../../src/services/scanner/savedScans";
 import { readStored } from "../../src/services/storage/bytes";
