@@ -17,7 +17,7 @@ export default defineConfig({
     actionTimeout: 30_000,
     launchOptions: launchOptions()
   },
-  webServer: { command: `npx sirv dist --single --dev --quiet --port ${port}`, port },
+  webServer: { command: `npx sirv dist --single --etag --quiet --port ${port}`, port },
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: ["*.spec.ts", "*.screens.ts"] },
     { name: "screenshots", testDir: "e2e", testMatch: "*.screens.ts" },

@@ -60,7 +60,9 @@ test("a diary entry links its day's mood, survives a restart unsaved, and can be
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
   await button(page, "Save").dblclick();
-  await expect(page.getByRole("heading", { name: "Diary", exact: true }).or(page.getByRole("heading", { name: "Home" }))).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "Diary", exact: true }).or(page.getByRole("heading", { name: "Home" }))
+  ).toBeVisible();
   await openApp(page, "/diary");
   await expect(button(page, /First snow/)).toHaveCount(1);
   await expect(page.getByRole("img", { name: "Good" })).toBeVisible();

@@ -1,10 +1,26 @@
 import { test as base, expect, type Page } from "@playwright/test";
 
+import { scratchFolder } from "../../src/test/nodeCore";
+
 export { expect };
 
 /** Every test fails on an uncaught error, or on a request beyond the app's own origin. */
 export const test = base.extend({
-  async context({ context, baseURL }, provide) {
+  async context(
+    { context: privateWindow, playwright, launchOptions, baseURL, viewport, locale },
+    provide,
+    { project }
+  ) {
+    // A private window keeps its storage in another process's memory. Timings need it on disk, as users have it.
+    const context =
+      project.name === "bench"
+        ? await playwright.chromium.launchPersistentContext(scratchFolder(), {
+            ...launchOptions,
+            baseURL,
+            viewport,
+            locale
+          })
+        : privateWindow;
     const faults: string[] = [];
     context.on("request", (request) => {
       const { protocol, origin } = new URL(request.url());
@@ -12,6 +28,7 @@ export const test = base.extend({
     });
     context.on("weberror", (failure) => faults.push(`Uncaught ${failure.error().stack}`));
     await provide(context);
+    if (context !== privateWindow) await context.close();
     expect(faults).toEqual([]);
   }
 });
@@ -40,6 +57,6 @@ export async function chooseFiles(page: Page, open: () => Promise<unknown>, file
 }
 
 export async function downloadOf(page: Page, start: () => Promise<unknown>) {
-  const [download] = await Promise.all([page.waitForEvent("download", { timeout: 100_000 }), start()]);
+  const [download] = await Promise.all([page.waitForEvent("download", { timeout: test.info().timeout }), start()]);
   return { name: download.suggestedFilename(), path: await download.path() };
 }

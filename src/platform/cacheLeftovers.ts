@@ -1,8 +1,9 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+import { clearUnfinishedRecordings } from "./audioRecorder";
 import { clearSharedCopies } from "./sharing";
 
-const LIBRARY_FOLDERS = ["Camera", "ImagePicker", "ImageManipulator", "DocumentPicker", "Print", "Audio", "ExpoAudio"];
+const LIBRARY_FOLDERS = ["Camera", "ImagePicker", "ImageManipulator", "DocumentPicker", "Print"];
 
 // Android may restart the app to hand over photos that were just picked.
 const KEPT_MS = 10 * 60_000;
@@ -10,6 +11,7 @@ const KEPT_MS = 10 * 60_000;
 /** Each feature removes its own copies. This catches those left when the app was killed first. */
 export async function clearCacheLeftovers() {
   clearSharedCopies();
+  clearUnfinishedRecordings();
   for (const name of LIBRARY_FOLDERS) removeOld(new Directory(Paths.cache, name));
 }
 

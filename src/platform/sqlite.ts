@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteStatement } from "expo-sqlite";
+import { Platform } from "react-native";
 
 import type { Connection, SqlValue } from "../services/database/database";
 
@@ -6,6 +7,8 @@ const KEPT_STATEMENTS = 100;
 
 export async function openConnection(): Promise<Connection> {
   const database = await openDatabaseAsync("organizer.db");
+  // One tab has the browser's database to itself, which spares each query a look at the file.
+  if (Platform.OS === "web") await database.execAsync("pragma locking_mode = exclusive");
   // Preparing and finalizing are each a trip to another thread, so recent statements are kept.
   const prepared = new Map<string, SQLiteStatement>();
 

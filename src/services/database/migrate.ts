@@ -13,7 +13,7 @@ export async function migrate(connection: Connection, migrations: string[][] = r
   }
   // A rollback journal, not WAL: a write-ahead log would keep deleted text.
   await connection.execute(
-    "pragma secure_delete = on; pragma journal_mode = truncate; pragma synchronous = full;" +
+    "pragma page_size = 16384; pragma secure_delete = on; pragma journal_mode = truncate; pragma synchronous = full;" +
       "pragma temp_store = memory; pragma cache_size = -32000"
   );
   if (version < migrations.length) {
