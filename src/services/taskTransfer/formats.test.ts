@@ -48,6 +48,7 @@ describe("Todoist", () => {
     ["Nov 20 2027 at 09:30,en", "2027-11-20 09:30"],
     ["3/15/2027 9:00:00 PM,en", "2027-03-15 21:00"],
     ["15.03.27,de", "2027-03-15"],
+    ["46461.375,en", "2027-03-15 09:00"],
     ["yesterday,en", "2027-01-05"],
     ["3 days ago,en", "2027-01-03"],
     ["2027-03-15T22:00:00Z,en", "2027-03-15 22:00"],
@@ -63,6 +64,13 @@ describe("Todoist", () => {
   ])("reads the date %s", async (row, expected) => {
     const [{ due, repeatRule, notes }] = await imported(todoistDates(row));
     expect([due, repeatRule, notes].filter(Boolean).join(" ")).toBe(expected);
+  });
+
+  it("keeps a row, column or priority that it does not know", async () => {
+    expect(await imported("TYPE,CONTENT,PRIORITY,Remarks\nTask.,A,urgent,checked,stray\nchore,B,1.0,")).toMatchObject([
+      { title: "A", notes: "Remarks: checked\nOther: stray\nPriority: urgent" },
+      { title: "B", notes: "Type: chore", priority: "high" }
+    ]);
   });
 
   it("takes the order of day and month from the file, and says so when it cannot", async () => {

@@ -82,7 +82,8 @@ function textOf(bytes: Uint8Array) {
 
 function recognise(file: TextFile, reader: Reader) {
   if (!file.text.trim()) throw new NotTasksError(`“${file.name}” is empty.`);
-  const isText = !/^%PDF|[\0-\x08]/.test(file.text.slice(0, 1000));
+  const head = file.text.slice(0, 1000);
+  const isText = !head.startsWith("%PDF") && (head.match(/[\0-\x08]/g)?.length ?? 0) <= head.length / 100;
   for (const [format, read] of isText ? Object.entries(FORMATS) : []) {
     const found = read(file, reader);
     if (found) return { format, found };

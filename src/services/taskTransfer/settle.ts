@@ -29,7 +29,7 @@ export function* settleFile({ format, tasks }: ReadFile, today: string): Generat
 
 export function notesOf({ paragraphs, leftovers }: IncomingTask) {
   return [...paragraphs, leftovers.join("\n")]
-    .map((paragraph) => paragraph.trim())
+    .map((paragraph) => paragraph.replaceAll("\0", "").trim())
     .filter(Boolean)
     .join("\n\n");
 }

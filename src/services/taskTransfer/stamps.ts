@@ -42,6 +42,10 @@ export function dueOf({ day, time, instant }: Stamp): Due & { dueDate: string } 
   return { dueDate: dayOf(new Date(instant)), dueTime: timeOf(new Date(instant)) };
 }
 
+export function dueText({ dueDate, dueTime }: Due) {
+  return [dueDate, dueTime].filter(Boolean).join(" ");
+}
+
 export function instantOf(stamp: Stamp | null) {
   return stamp && (stamp.instant ?? momentOf(stamp.day, stamp.time ?? undefined).getTime());
 }

@@ -1,17 +1,27 @@
 import Papa from "papaparse";
 
-import { damaged, type TextFile } from "./incoming";
+import { foldText } from "../text";
+import { damaged, keep, type IncomingTask, type TextFile } from "./incoming";
 
-/** A row's cells, trimmed, by their column's name in lower case without spaces or punctuation. Missing ones are "". */
-export type Row = (column: string) => string;
-export type Table = { rows: Row[]; headings: Map<string, string> };
+export type Row = {
+  /** A cell, trimmed, by its column's name in lower case without spaces or punctuation. A missing one is "". */
+  (column: string): string;
+  /** "Heading: value" for each filled cell under a column that the format does not know. */
+  others(): string[];
+};
+
+export type Layout = { columns: string[]; isHeader(has: (column: string) => boolean): boolean };
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEAD = { characters: 20_000, rows: 40 };
 
-/** Reads a CSV file from its header row, wherever that is, if one has the columns that `isHeader` asks for. */
-export function readTable(file: TextFile, isHeader: (has: (column: string) => boolean) => boolean): Table | null {
-  const findHeader = (rows: string[][]) => rows.findIndex((row) => isHeader((name) => row.map(keyOf).includes(name)));
+/** The rows below a CSV file's header, wherever that is, or null when no row is a header of this layout. */
+export function readTable(file: TextFile, { columns, isHeader }: Layout): Row[] | null {
+  const findHeader = (rows: string[][]) =>
+    rows.findIndex((row) => {
+      const keys = row.map(keyOf);
+      return isHeader((column) => keys.includes(column));
+    });
   // Papa's own guess at the delimiter goes by the first rows, which may be a title or a preamble.
   const delimiter = DELIMITERS.find(
     (each) => findHeader(parse(file.text.slice(0, HEAD.characters), each, HEAD.rows).data) >= 0
@@ -26,13 +36,18 @@ export function readTable(file: TextFile, isHeader: (has: (column: string) => bo
   const places = new Map(header.map((name, index) => [keyOf(name), index] as const).reverse());
   const isFiller = (cells: string[]) =>
     cells.every((cell) => !cell.trim()) || cells.every((cell, index) => cell === header[index]);
-  return {
-    headings: new Map(header.map((name) => [keyOf(name), name.trim()])),
-    rows: data
-      .slice(start + 1)
-      .filter((cells) => !isFiller(cells))
-      .map((cells) => (column) => cells[places.get(column) ?? -1]?.trim() ?? "")
-  };
+  const known = new Set(columns.map((column) => places.get(column)));
+  const rowOf = (cells: string[]) =>
+    Object.assign((column: string) => cells[places.get(column) ?? -1]?.trim() ?? "", {
+      others: () =>
+        cells.flatMap((cell, index) =>
+          !known.has(index) && cell.trim() ? `${header[index]?.trim() || "Other"}: ${cell.trim()}` : []
+        )
+    });
+  return data
+    .slice(start + 1)
+    .filter((cells) => !isFiller(cells))
+    .map(rowOf);
 }
 
 /** A spreadsheet writes "true" back in its own language. */
@@ -40,10 +55,18 @@ export function isYes(cell: string) {
   return /^(?:y|yes|true|1|x|done|completed?|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i.test(cell);
 }
 
+/** A priority by the format's name or number for it. Any other text is kept in the notes. */
+export function setPriority(task: IncomingTask, cell: string, levels: Record<string, IncomingTask["priority"]>) {
+  const level = Object.entries(levels).find(([name]) => name === keyOf(cell.replace(/[.,]0+$/, "")).replace(/^p/, ""));
+  if (level) task.priority = level[1];
+  else keep(task, "Priority", cell);
+}
+
 function parse(text: string, delimiter: string, preview = 0) {
   return Papa.parse<string[]>(text, { delimiter, newline: "\n", preview });
 }
 
-function keyOf(heading: string) {
-  return heading.toLowerCase().replace(/[\s_.:*"'-]/g, "");
+/** A heading or keyword without its case, spaces and punctuation. */
+export function keyOf(word: string) {
+  return foldText(word).replace(/[\s_.:*"'-]/g, "");
 }

@@ -57,6 +57,7 @@ function orderShownBy(text: string) {
 /** Spellings that only files use, in the words that quick add knows. */
 function plainWording(text: string, today: string) {
   return text
+    .replace(/^[3-7]\d{4}(?:[.,]\d+)?$/, fromSerial)
     .replace(/^ev(!?)\s/i, "every$1 ")
     .replace(/^after (?=\d)/i, "every! ")
     .replace(/^every(!?) (\d\d?(?:, ?\d\d?)*)(?=$| at | starting )/i, (_, mark, days: string) => {
@@ -66,6 +67,12 @@ function plainWording(text: string, today: string) {
     .replace(/\b(\d\d?:\d\d):\d\d\b/, "$1")
     .replace(/^(\d\d?(?:-[a-z]{3,}-|([-.])\d\d?\2))(\d\d)(?=$|\s)/i, (_, start, __, year) => `${start}20${year}`)
     .replace(/\b(\d\d?)\. (?=[a-z])/i, "$1 ");
+}
+
+/** Spreadsheets count days from 30 December 1899. */
+function fromSerial(serial: string) {
+  const moment = new Date(Date.UTC(1899, 11, 30) + Math.round(Number(serial.replace(",", ".")) * 86_400) * 1000);
+  return moment.toISOString().slice(0, 16).replace("T", " ").replace(" 00:00", "");
 }
 
 function readWords(text: string, calendar: Parameters<typeof scheduleOf>[2]): WrittenDate | null {

@@ -5,7 +5,7 @@ import { repeatAfterSkip } from "../../repeat/schedule";
 import { setForeignRule } from "../foreignRules";
 import { damaged, incomingTask, keep, NotTasksError, type IncomingTask, type TextFile } from "../incoming";
 import { minutesUntil, readDuration, remindAfter } from "../reminders";
-import { dueOf, instantOf, type Stamp } from "../stamps";
+import { dueOf, dueText, instantOf, type Stamp } from "../stamps";
 import { allOf, componentsIn, OWN, stampReader, textIn, valuesOf, type Component } from "./calendarParts";
 
 type ReadStamp = ReturnType<typeof stampReader>;
@@ -99,7 +99,7 @@ function setSchedule(task: IncomingTask, todo: Component, read: ReadStamp) {
   else keep(task, "Due", textIn(todo, "due").replace(/[-:]|T::$/g, ""));
   keep(task, "Time zone", due?.unknownZone);
   const fromStart = start && minutesUntil(task, dueOf(start));
-  if (start && fromStart !== 0) keep(task, "Starts", Object.values(dueOf(start)).join(" "));
+  if (start && fromStart !== 0) keep(task, "Starts", dueText(dueOf(start)));
 
   const [rule = "", ...otherRules] = allOf(todo, "x-rrule").flatMap(valuesOf);
   if (rule) {
@@ -119,7 +119,7 @@ function setSchedule(task: IncomingTask, todo: Component, read: ReadStamp) {
     if (textIn(alarm, "x-apple-proximity")) keep(task, "Reminder", "at a place");
     else if (textIn(alarm, "action").toUpperCase() === "NONE") continue;
     else if (/^\d+$/.test(textIn(alarm, OWN.lead))) task.reminderLeads.push(Number(textIn(alarm, OWN.lead)));
-    else if (moment) remindAfter(task, minutesUntil(task, dueOf(moment)), Object.values(dueOf(moment)).join(" "));
+    else if (moment) remindAfter(task, minutesUntil(task, dueOf(moment)), dueText(dueOf(moment)));
     else remindAfter(task, offset === null ? null : offset + ((isFromStart && fromStart) || 0), written);
   }
 }

@@ -4,7 +4,7 @@ import Papa from "papaparse";
 import { setForeignRule } from "../foreignRules";
 import { incomingTask, keep, type IncomingTask, type Reader, type TextFile } from "../incoming";
 import { readStamp } from "../stamps";
-import { isYes, readTable, type Row, type Table } from "../table";
+import { isYes, keyOf, readTable, setPriority, type Layout, type Row } from "../table";
 import { dateReader, type DateReader } from "../writtenDates";
 import type { OutgoingTask } from "../outgoing";
 
@@ -29,7 +29,11 @@ const COLUMNS: Record<string, (task: OutgoingTask) => string | null> = {
   Id: (task) => task.id,
   "Parent id": (task) => task.parentId
 };
-const KNOWN = new Set(Object.keys(COLUMNS).map((name) => name.toLowerCase().replace(" ", "")));
+const LAYOUT: Layout = {
+  columns: Object.keys(COLUMNS).map(keyOf),
+  isHeader: (has) => has("title") && (has("duedate") || has("done") || has("priority"))
+};
+const PRIORITIES = { high: "high", medium: "med", med: "med", low: "low", none: "low" } as const;
 
 // Where a formula could begin: at a cell's start, or where a spreadsheet that expects semicolons or tabs would split
 // it. An apostrophe goes there, and also before an apostrophe, so that reading can tell them apart.
@@ -49,24 +53,23 @@ export function csvRow(task: OutgoingTask) {
 }
 
 export function readOwnCsv(file: TextFile, reader: Reader) {
-  const table = readTable(file, (has) => has("title") && (has("duedate") || has("done") || has("priority")));
-  return table && tasksOf(table, reader);
+  const rows = readTable(file, LAYOUT);
+  return rows && tasksOf(rows, reader);
 }
 
-function* tasksOf({ rows, headings }: Table, reader: Reader) {
+function* tasksOf(rows: Row[], reader: Reader) {
   const dates = dateReader(
     rows.flatMap((row) => [row("duedate"), row("repeatstart")]),
     reader
   );
-  const others = [...headings].filter(([key]) => !KNOWN.has(key));
   for (const guarded of rows) {
-    const row: Row = (column) => guarded(column).replace(GUARDED, "$1");
+    const row = (column: string) => guarded(column).replace(GUARDED, "$1");
     const task = incomingTask({
       title: row("title"),
       paragraphs: [row("notes")],
       list: row("list"),
       tags: row("tags") ? Papa.parse<string[]>(row("tags"), { delimiter: "," }).data.flat() : [],
-      priority: /^h/i.test(row("priority")) ? "high" : /^m/i.test(row("priority")) ? "med" : "low",
+      leftovers: guarded.others(),
       done: isYes(row("done")) || (row("done") === "" && isYes(row("completed"))),
       completedAt: dates.instant(row("completed")),
       createdAt: dates.instant(row("created")),
@@ -74,14 +77,13 @@ function* tasksOf({ rows, headings }: Table, reader: Reader) {
       parentRef: row("parentid") || null,
       mark: row("id") || row("duedate")
     });
-    if (!/^(?:[hml]|none$|$)/i.test(row("priority"))) keep(task, "Priority", row("priority"));
+    setPriority(task, row("priority"), PRIORITIES);
     setSchedule(task, row, dates);
-    for (const [key, heading] of others) keep(task, heading || "Other", row(key));
     yield task;
   }
 }
 
-function setSchedule(task: IncomingTask, row: Row, dates: DateReader) {
+function setSchedule(task: IncomingTask, row: (column: string) => string, dates: DateReader) {
   dates.setDue(task, "Due date", row("duedate"));
   const time = readStamp(`2000-01-01 ${row("duetime")}`)?.time ?? dates.read(row("duetime"))?.dueTime;
   if (time && task.dueDate) task.dueTime = time;

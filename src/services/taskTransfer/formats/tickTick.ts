@@ -1,16 +1,22 @@
 import { setForeignRule } from "../foreignRules";
 import { incomingTask, keep, type IncomingTask, type Reader, type TextFile } from "../incoming";
 import { readDuration, remindAfter } from "../reminders";
-import { clockIn, dayOfMidnight, dueOf, readStamp, zoneNamed } from "../stamps";
-import { isYes, readTable, type Row } from "../table";
+import { clockIn, dayOfMidnight, dueOf, dueText, readStamp, zoneNamed } from "../stamps";
+import { isYes, keyOf, readTable, setPriority, type Layout, type Row } from "../table";
 import { dateReader, type DateReader } from "../writtenDates";
 
-const PRIORITIES: Record<string, IncomingTask["priority"]> = { 5: "high", 3: "med" };
+const LAYOUT: Layout = {
+  columns: `foldername listname title kind tags content ischecklist startdate duedate reminder repeat priority status
+    createdtime completedtime order timezone isallday isfloating columnname columnorder viewmode taskid parentid
+    projectkind`.split(/\s+/),
+  isHeader: (has) => has("listname") && has("title")
+};
+const PRIORITIES = { 0: "low", 1: "low", 3: "med", 5: "high" } as const;
 const CHECKLIST_ITEM = /([▫▪])\ufe0f?([^▫▪\n]*)\n?/g;
 
 export function readTickTick(file: TextFile, reader: Reader) {
-  const table = readTable(file, (has) => has("listname") && has("title"));
-  return table && tasksOf(table.rows, reader);
+  const rows = readTable(file, LAYOUT);
+  return rows && tasksOf(rows, reader);
 }
 
 function* tasksOf(rows: Row[], reader: Reader) {
@@ -23,11 +29,11 @@ function* tasksOf(rows: Row[], reader: Reader) {
   for (const [index, { row }] of ordered.entries()) {
     const content = row("content");
     const isChecklist = isYes(row("ischecklist")) || /^checklist$/i.test(row("kind")) || /^[▫▪]/.test(content);
-    const status = Number(row("status")) || 0;
+    const status = Number(row("status")) || Number(isYes(row("status")));
     const task = incomingTask({
       title: row("title"),
       paragraphs: [isChecklist ? content.replace(CHECKLIST_ITEM, "") : content],
-      priority: PRIORITIES[Number(row("priority"))] ?? "low",
+      leftovers: row.others(),
       done: status !== 0,
       completedAt: dates.instant(row("completedtime")),
       createdAt: dates.instant(row("createdtime")),
@@ -38,6 +44,7 @@ function* tasksOf(rows: Row[], reader: Reader) {
       mark: `${row("createdtime")} ${row("duedate")}`
     });
     if (status < 0) keep(task, "Status", "won't do");
+    setPriority(task, row("priority"), PRIORITIES);
     setSchedule(task, row, dates);
     yield task;
     for (const [, box, title = ""] of isChecklist ? content.matchAll(CHECKLIST_ITEM) : []) {
@@ -58,10 +65,10 @@ function setSchedule(task: IncomingTask, row: Row, dates: DateReader) {
   if (isAllDay) task.dueTime = null;
 
   const start = readStamp(row("startdate"));
-  const hasOwnStart = row("startdate") !== row("duedate");
-  if (hasOwnStart) {
-    const due = start && (isAllDay ? [dayOfMidnight(start, zone)] : Object.values(dueOf(start)));
-    keep(task, "Starts", due?.join(" ") ?? row("startdate"));
+  if (row("startdate") !== row("duedate")) {
+    const due =
+      start && isAllDay ? { dueDate: dayOfMidnight(start, zone), dueTime: null } : dates.read(row("startdate"));
+    keep(task, "Starts", due ? dueText(due) : row("startdate"));
   }
   if (row("repeat")) setForeignRule(task, row("repeat"), isAllDay ? undefined : there?.dueDate);
   // Reminders count from the start of a task that has one.
@@ -77,8 +84,9 @@ function setSchedule(task: IncomingTask, row: Row, dates: DateReader) {
 /** Two folders may each hold a list of the same name. */
 function listNamer(rows: Row[]) {
   const folders = new Map<string, Set<string>>();
-  for (const row of rows)
-    folders.set(row("listname"), (folders.get(row("listname")) ?? new Set<string>()).add(row("foldername")));
+  for (const row of rows) {
+    folders.set(row("listname"), (folders.get(row("listname")) ?? new Set<string>()).add(keyOf(row("foldername"))));
+  }
   return (row: Row) => {
     const isShared = row("foldername") && (folders.get(row("listname"))?.size ?? 0) > 1;
     return isShared ? `${row("foldername")} / ${row("listname")}` : row("listname");

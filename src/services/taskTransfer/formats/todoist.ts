@@ -1,19 +1,23 @@
 import { incomingTask, keep, type IncomingTask, type Reader, type TextFile } from "../incoming";
 import { minutesUntil, remindAfter } from "../reminders";
-import { readTable, type Row } from "../table";
+import { keyOf, readTable, setPriority, type Layout, type Row } from "../table";
 import { dateReader, type DateReader } from "../writtenDates";
 import { inEnglish } from "./todoistLanguages";
 
-const PRIORITIES: Record<string, IncomingTask["priority"]> = { 1: "high", 2: "med" };
+const LAYOUT: Layout = {
+  columns: `type content description icon iscollapsed priority indent author responsible date datelang timezone
+    duration durationunit deadline deadlinelang remindertype reminderoffset reminderdate reminderdatelang
+    calendarlayout calendarvisibledaycount calendarcolor`.split(/\s+/),
+  isHeader: (has) => has("type") && has("content") && (has("indent") || has("priority") || has("date"))
+};
+const OTHER_TYPES = ["section", "meta", "reminder", "note", "projectnote"];
+const PRIORITIES = { 1: "high", 2: "med", 3: "low", 4: "low" } as const;
 const LABEL = /(^|\s)@([^\s@]+)/g;
 const ATTACHMENT = /\[\[file\s*(\{.*?\})\s*\]\]/g;
 
 export function readTodoist(file: TextFile, reader: Reader) {
-  const table = readTable(
-    file,
-    (has) => has("type") && has("content") && (has("indent") || has("priority") || has("date"))
-  );
-  return table && tasksOf(table.rows, projectName(file.name), reader);
+  const rows = readTable(file, LAYOUT);
+  return rows && tasksOf(rows, projectName(file.name), reader);
 }
 
 function* tasksOf(rows: Row[], list: string, reader: Reader) {
@@ -27,13 +31,15 @@ function* tasksOf(rows: Row[], list: string, reader: Reader) {
   // Lists and sections have no notes, so theirs go to the next task.
   let waiting: string[] = [];
   for (const [index, row] of rows.entries()) {
-    const type = row("type").toLowerCase() || "task";
+    const type = keyOf(row("type"));
     const last = above.at(-1)?.task;
-    if (type === "task") {
+    if (!OTHER_TYPES.includes(type)) {
+      if (!row("content") && !row("description")) continue;
       const indent = Number(row("indent")) || 1;
       above = above.filter((other) => other.indent < indent);
       const task = taskOf(row, dates);
       Object.assign(task, { list, ref: String(index), parentRef: above.at(-1)?.task.ref ?? null });
+      if (type !== "task") keep(task, "Type", row("type"));
       if (section && above.length === 0) task.tags.push(section);
       waiting.forEach((text) => keep(task, "About this list", text));
       waiting = [];
@@ -46,8 +52,6 @@ function* tasksOf(rows: Row[], list: string, reader: Reader) {
       if (last) addReminder(last, row, dates);
     } else if (last && type === "note") {
       last.paragraphs.push(withAttachments(row("content")));
-    } else if (last && type !== "project_note") {
-      keep(last, row("type"), row("content"));
     } else {
       waiting.push(withAttachments(row("content")));
     }
@@ -61,9 +65,10 @@ function taskOf(row: Row, dates: DateReader) {
     title: row("content").replace(LABEL, "$1").trim() || row("content"),
     tags: Array.from(row("content").matchAll(LABEL), ([, , label = ""]) => label),
     paragraphs: [row("description")],
-    priority: PRIORITIES[Number(row("priority").replace(/^p/i, ""))] ?? "low",
+    leftovers: row.others(),
     mark: row("date")
   });
+  setPriority(task, row("priority"), PRIORITIES);
   dates.setDue(task, "Date", row("date"), inEnglish(row("date"), row("datelang")));
   if (task.dueDate) keep(task, "Deadline", row("deadline"));
   else dates.setDue(task, "Deadline", row("deadline"), inEnglish(row("deadline"), row("deadlinelang")));
