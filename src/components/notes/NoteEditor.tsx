@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { Platform, StyleSheet, type TextStyle } from "react-native";
 
 import { confirmDelete, confirmDiscard } from "../../hooks/feedback";
@@ -44,6 +44,9 @@ export function NoteEditor({ id, initial, isNew, isStored, recording }: Props) {
     }
     navigation.dispatch(data.action);
   });
+
+  // A tapped reminder can open another screen over this one, where no Stop button would be in sight.
+  useEffect(() => navigation.addListener("blur", recorder.finish), [navigation, recorder.finish]);
 
   function leave() {
     if (left.current) return;
