@@ -20,6 +20,8 @@ const WHOLE: Quad = [
 const USUAL_FOCAL_LENGTH = 0.78;
 const SHEET_TOLERANCE = 0.035;
 const CARD_TOLERANCE = 0.1;
+/** A share of the short side. The outermost pixels of a page are part desk, and would frame it with a dark line. */
+const TRIM = 0.0025;
 
 export function outlineOf(photo: Size, recipe: Pick<PageRecipe, "corners" | "quarterTurns" | "docType">): Outline {
   const corners = recipe.corners ?? WHOLE;
@@ -33,7 +35,7 @@ export function outlineOf(photo: Size, recipe: Pick<PageRecipe, "corners" | "qua
   const aspect = snapped(trueAspect(quad, photo), recipe.docType === "idCard");
   // Foreshortening only ever squeezes, so the less squeezed direction sets the size.
   const height = Math.max(seen.height, seen.width / aspect);
-  return { quad, size: { width: height * aspect, height }, cropped: true };
+  return { quad: trimmed(quad, aspect), size: { width: height * aspect, height }, cropped: true };
 }
 
 /** Maps the unit square onto `quad`. */
@@ -70,6 +72,16 @@ function trueAspect(quad: Quad, photo: Size) {
     if (cost < best.cost) best = { cost, aspect: across / down };
   }
   return best.aspect;
+}
+
+function trimmed(quad: Quad, aspect: number) {
+  const [a, b, c, d, e, f, g, h] = squareToQuad(quad);
+  const [across, down] = [TRIM / Math.max(1, aspect), TRIM * Math.min(1, aspect)];
+  return WHOLE.map(([right, bottom]): Point => {
+    const [u, v] = [right ? 1 - across : across, bottom ? 1 - down : down];
+    const depth = g * u + h * v + 1;
+    return [(a * u + b * v + c) / depth, (d * u + e * v + f) / depth];
+  }) as Quad;
 }
 
 function snapped(aspect: number, isCard: boolean) {
