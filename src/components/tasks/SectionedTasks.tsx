@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 
 import { useDrag, useDragOrder } from "../../hooks/tasks/useDragOrder";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
@@ -23,13 +23,23 @@ type Props = {
   onSelect(id: string): void;
   onToggleSection(key: SectionKey): void;
   onMore(shown: number): void;
-  empty: ReactElement;
 };
 
 /** Keeps a dragged row drawn while the list scrolls on under it. */
 const DRAW_DISTANCE = { dragging: 4000, usual: 250 };
 
-export function SectionedTasks({ sections, view, selected, onSelect, onToggleSection, onMore, empty }: Props) {
+/** The list would fill the screen two rows at a time, measuring after each pair. */
+const FIRST_BATCH = { initialDrawBatchSize: 6 };
+
+/** Memoised, so that typing a search draws the list again only when its rows arrive. */
+export const SectionedTasks = memo(function SectionedTasks({
+  sections,
+  view,
+  selected,
+  onSelect,
+  onToggleSection,
+  onMore
+}: Props) {
   const core = useCore();
   const { reschedule } = useTaskActions();
   const notificationsOff = useNotificationsOff();
@@ -74,7 +84,8 @@ export function SectionedTasks({ sections, view, selected, onSelect, onToggleSec
     <>
       <List
         ref={list}
-        {...{ items, renderItem, empty }}
+        {...{ items, renderItem }}
+        overrideProps={FIRST_BATCH}
         getItemType={({ task }) => (task ? "task" : "header")}
         onMore={() => onMore(items.length - sections.length)}
         drawDistance={dragging ? DRAW_DISTANCE.dragging : DRAW_DISTANCE.usual}
@@ -90,7 +101,7 @@ export function SectionedTasks({ sections, view, selected, onSelect, onToggleSec
       )}
     </>
   );
-}
+});
 
 function itemsOf(section: TaskSection): Item[] {
   return [

@@ -1,10 +1,12 @@
-import { useMemo, useState, type PropsWithChildren } from "react";
+import { useEffect, useMemo, useState, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { create } from "zustand";
 
 import { attempt } from "../../hooks/feedback";
+import { afterPaint } from "../../hooks/tasks/ticks";
 import { themedStyles } from "../../hooks/useColors";
 import { radius, space } from "../../theme/metrics";
 import { Icon } from "../Icon";
@@ -20,8 +22,19 @@ const DELETE_DISTANCE = 110;
 const OFF_SCREEN = 760;
 const SLIDE = { duration: 160 };
 
-/** A swipe to either side deletes. Lighter than ReanimatedSwipeable: one value, and no backdrop until it moves. */
-export function SwipeToDelete({ id, onSwiping, onDelete, children }: Props) {
+const useArmed = create(() => false);
+
+/** A swipe to either side deletes. The app's first rows are painted before the gesture libraries are loaded. */
+export function SwipeToDelete(props: Props) {
+  const armed = useArmed();
+  useEffect(() => {
+    if (!armed) void afterPaint().then(() => useArmed.setState(true));
+  }, [armed]);
+  return armed ? <Swipeable {...props} /> : props.children;
+}
+
+/** Lighter than ReanimatedSwipeable: one value, and no backdrop until it moves. */
+function Swipeable({ id, onSwiping, onDelete, children }: Props) {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const [swipedId, setSwipedId] = useState<string | null>(null);

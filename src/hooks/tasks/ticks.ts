@@ -20,13 +20,17 @@ export async function paintTick(core: Core, id: string, ticked: boolean, save: (
   useFreshTicks.setState({ [id]: ticked });
   const lingered = new Promise((resolve) => setTimeout(resolve, LINGER_MS));
   try {
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    await afterPaint();
     await save();
     // Jobs run in turn, so this ends once the screens have read the change.
     await Promise.all([lingered, core.db.read(async () => {})]);
   } finally {
     useFreshTicks.setState(({ [id]: _, ...others }) => others, true);
   }
+}
+
+export function afterPaint() {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }
 
 /** Follows `latest`, but holds still while a tick lingers. */

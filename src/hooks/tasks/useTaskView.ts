@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { readGroups } from "../../services/tasks/groups";
 import { readSections, type SectionKey, type TaskFilter, type TaskView } from "../../services/tasks/sections";
@@ -13,6 +13,8 @@ const PAGE_SIZE = 30;
 export function useTaskView() {
   const [wanted, setWanted] = useState<TaskFilter>({});
   const [collapsed, setCollapsed] = useState<SectionKey[]>(["done"]);
+  // Not usePagedQuery: there a new minute or a folded section would start the paging again, and lose the place.
+  const [limit, setLimit] = useState(PAGE_SIZE);
   const today = useToday();
   const time = useTimeOfDay();
   const sort = useSettings((settings) => settings.taskSort);
@@ -20,26 +22,27 @@ export function useTaskView() {
   // A list or tag that has been deleted stops filtering.
   const list = groups?.lists.find(({ id }) => id === wanted.listId);
   const tag = groups?.tags.find(({ id }) => id === wanted.tagId);
-  const filter = { ...wanted, listId: list?.id, tagId: tag?.id };
-  const view: TaskView = { ...filter, today, time, sort, collapsed };
-
-  // Only a new filter starts the paging again: the clock and folding must not lose the place in a long list.
-  const filterKey = JSON.stringify([filter, sort]);
-  const [paging, setPaging] = useState({ filterKey, limit: PAGE_SIZE });
-  const limit = paging.filterKey === filterKey ? paging.limit : PAGE_SIZE;
+  const view: TaskView = { ...wanted, listId: list?.id, tagId: tag?.id, today, time, sort, collapsed };
   const query = useQuery(readSections, view, limit);
+
+  function setFilter(filter: TaskFilter) {
+    setWanted(filter);
+    setLimit(PAGE_SIZE);
+  }
 
   return {
     view,
     groups,
     query: { ...query, data: useAfterTicks(query.data) },
-    loadMore: (shown: number) => shown >= limit && setPaging({ filterKey, limit: limit * 2 }),
-    filtered: Boolean(list ?? tag ?? filter.priority ?? filter.search?.trim()),
     /** What a new task starts with, so that it shows under the filter. */
-    presets: { list: list?.name ?? null, tags: tag ? [tag.name] : [], priority: filter.priority ?? "low" },
-    changeFilter: (changes: TaskFilter) => setWanted({ ...wanted, ...changes }),
-    clearFilter: () => setWanted({}),
-    toggleSection: (key: SectionKey) =>
-      setCollapsed(collapsed.includes(key) ? collapsed.filter((other) => other !== key) : [...collapsed, key])
+    presets: { list: list?.name ?? null, tags: tag ? [tag.name] : [], priority: view.priority ?? "low" },
+    changeFilter: (changes: TaskFilter) => setFilter({ ...wanted, ...changes }),
+    clearFilter: () => setFilter({}),
+    loadMore: useCallback((shown: number) => setLimit((rows) => (shown >= rows ? rows * 2 : rows)), []),
+    toggleSection: useCallback(
+      (key: SectionKey) =>
+        setCollapsed((keys) => (keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key])),
+      []
+    )
   };
 }

@@ -35,8 +35,8 @@ export function TaskCalendarScreen({ navigation }: ScreenProps<"TaskCalendar">) 
   const [month, setMonth] = useState(monthOf(today));
   const [adding, setAdding] = useState(false);
   const [menuTask, setMenuTask] = useState<ListedTask | null>(null);
-  const query = usePagedQuery(readDay, day);
   const counts = useQuery(countByDay, month).data ?? {};
+  const query = usePagedQuery(readDay, day);
   const tasks = useAfterTicks(query.data);
   const repeats = useAfterTicks(useQuery(readLaterRepeats, month, today).data) ?? {};
 

@@ -17,16 +17,18 @@ import { useTaskView } from "../../hooks/tasks/useTaskView";
 import { useCore } from "../../hooks/useCore";
 import { longDayLabel } from "../../services/dateLabels";
 import { summaryLabel } from "../../services/tasks/labels";
-import { readSectionIds } from "../../services/tasks/sections";
+import { isFiltered, readSectionIds } from "../../services/tasks/sections";
 
 export function TasksScreen() {
   const core = useCore();
   const navigation = useNavigation();
-  const { view, query, groups, presets, filtered, loadMore, changeFilter, clearFilter, toggleSection } = useTaskView();
+  const { view, query, groups, presets, loadMore, changeFilter, clearFilter, toggleSection } = useTaskView();
   const selection = useSelection();
   const [adding, setAdding] = useState(false);
   const searching = view.search !== undefined;
-  const hasTasks = filtered || Boolean(query.data?.sections.length);
+  const isEmpty = query.data?.sections.length === 0;
+  const filtered = isFiltered(query.data?.view ?? view);
+  const hasTasks = filtered || !isEmpty;
 
   const selectAll = async () => selection.start(await readSectionIds(core, view));
 
@@ -85,7 +87,7 @@ export function TasksScreen() {
       title="Tasks"
       subtitle={selection.ids ? `${selection.ids.size.toLocaleString()} selected` : summaryLabel(query.data?.counts)}
       actions={actions}
-      scroll={false}
+      scroll={isEmpty}
       toolbar={
         <>
           {searching && (
@@ -96,7 +98,7 @@ export function TasksScreen() {
               onChange={(search) => changeFilter({ search })}
             />
           )}
-          {groups && hasTasks && <FilterBar groups={groups} filter={view} onChange={changeFilter} />}
+          {groups && query.data && hasTasks && <FilterBar groups={groups} filter={view} onChange={changeFilter} />}
           <FocusBanner />
         </>
       }
@@ -104,15 +106,20 @@ export function TasksScreen() {
       floating={!selection.ids && <AddButton label="New task" onPress={() => setAdding(true)} />}
     >
       <Loaded query={query}>
-        {({ sections }) => (
-          <SectionedTasks
-            {...{ sections, view, empty }}
-            selected={selection.ids}
-            onSelect={selection.toggle}
-            onToggleSection={toggleSection}
-            onMore={loadMore}
-          />
-        )}
+        {(read) =>
+          isEmpty ? (
+            empty
+          ) : (
+            <SectionedTasks
+              sections={read.sections}
+              view={read.view}
+              selected={selection.ids}
+              onSelect={selection.toggle}
+              onToggleSection={toggleSection}
+              onMore={loadMore}
+            />
+          )
+        }
       </Loaded>
       {adding && <NewTaskSheet presets={presets} onClose={() => setAdding(false)} />}
     </Page>

@@ -27,10 +27,12 @@ const FIELD_OF_PART = {
 /** The tasks that saving would add, what the fields show, and a chip for each typed part that is in force. */
 export function readDraft({ text, picked, dismissed, oneALine }: Draft, options: DraftOptions) {
   const base = { ...BLANK_TASK, ...options.presets };
+  const shared = { ...base, ...picked };
+  // An empty field is on screen long before the parser is needed.
+  if (text === "") return { tasks: [shared], fields: shared, chips: [], lineCount: 0 };
   const lines = pastedLines(text);
   const today = dayOf(options.now);
   if (lines.length > 1 && oneALine) {
-    const shared = { ...base, ...picked };
     const tasks = lines.map((line) => combine(shared, parseQuickAdd(line, options), {}, today));
     return { tasks, fields: shared, chips: [], lineCount: lines.length };
   }

@@ -3,7 +3,7 @@ import { sql as fragment } from "drizzle-orm";
 import type { Core } from "../core";
 import { tasks, type Task } from "../database/schema";
 import { lastDayOf, shiftDay } from "../dates";
-import { createPacer } from "../pacing";
+import { createPacer, pause } from "../pacing";
 import { namesDays, parseRule } from "../repeat/rule";
 import { upcomingDates } from "../repeat/schedule";
 import { heldUntil } from "./deadlines";
@@ -22,6 +22,8 @@ export async function readLaterRepeats(core: Core, month: string, today: string)
       .from(tasks)
       .where(fragment`repeat_rule is not null and status = 'open' and deleted_at is null and due_date < ${last}`)
   );
+  // The calendar is drawn first: these are only hints on it.
+  await pause();
   const breathe = createPacer();
   for (const task of repeating) {
     const usual = task.movedFrom ?? task;

@@ -22,7 +22,11 @@ export type TaskView = TaskFilter & {
 /** `count` is null while searching: counting would read every task's text at each keystroke. */
 export type TaskSection = { key: SectionKey; count: number | null; collapsed: boolean; tasks: ListedTask[] };
 
-/** The sections that hold anything, as far down as `limit` rows reach. */
+export function isFiltered({ search, listId, tagId, priority }: TaskFilter) {
+  return Boolean(listId ?? tagId ?? priority ?? search?.trim());
+}
+
+/** The sections that hold anything, as far down as `limit` rows reach, with the view they were read for. */
 export function readSections(core: Core, view: TaskView, limit: number) {
   const searching = Boolean(view.search?.trim());
   const shown = unfolded(view);
@@ -41,7 +45,7 @@ export function readSections(core: Core, view: TaskView, limit: number) {
       }))
       .filter(({ count, tasks }) => (count ?? tasks.length) > 0);
     const [overdue = 0, today = 0, upcoming = 0, noDate = 0] = counts ?? [];
-    return { sections, counts: counts ? { today, open: overdue + today + upcoming + noDate } : null };
+    return { view, sections, counts: counts ? { today, open: overdue + today + upcoming + noDate } : null };
   });
 }
 
@@ -84,5 +88,8 @@ function sourceOf(key: SectionKey, { today, time, search = "", listId, tagId, pr
   // A subtask without a date stays inside its parent, unless it is being looked for.
   const shown = sought ?? fragment`(parent_id is null or due_date is not null)`;
   const conditions = and(when, listId ? fragment`list_id = ${listId}` : undefined, shown);
-  return fragment`${key === "done" ? DONE_TASKS : OPEN_TASKS} and ${conditions}`;
+  const status = key === "done" ? "done" : "open";
+  // With a tag it is quicker to start from its links. The + keeps SQLite off the sections' own indexes.
+  if (tagId) return fragment`tasks where +status = ${status} and +deleted_at is null and ${conditions}`;
+  return fragment`${status === "done" ? DONE_TASKS : OPEN_TASKS} and ${conditions}`;
 }
