@@ -35,6 +35,7 @@ export function useScanFlow(draftId: string | undefined) {
   return {
     /** Goes back when that screen is the one underneath, so that the stack never grows in circles. */
     goTo(name: "Scanner" | "ScanReview", pageIndex?: number) {
+      if (!navigation.isFocused()) return;
       const below = routesUpTo(navigation, key).at(-2);
       const isBelow = below?.name === name && below.params?.draftId === draftId;
       const next = { draftId, ...(pageIndex !== undefined && { page: String(pageIndex + 1) }) };

@@ -14,6 +14,7 @@ import { Tool } from "../../components/scanner/Tool";
 import { UnfinishedScan } from "../../components/scanner/UnfinishedScan";
 import { Viewfinder } from "../../components/scanner/Viewfinder";
 import { Text } from "../../components/Text";
+import { attempt } from "../../hooks/feedback";
 import { chooseFromGallery, photosArrived, receivePhotos, roomFor } from "../../hooks/scanner/arrivingPhotos";
 import { useCameraDraft } from "../../hooks/scanner/useCameraDraft";
 import { useDraftWork } from "../../hooks/scanner/useDraftWork";
@@ -48,13 +49,14 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
 
   const pages = draft?.pages ?? [];
   const retakeIndex = pages.findIndex((page) => page.id === retaking);
+  const nextIndex = retakeIndex < 0 ? pages.length : retakeIndex;
   const target = draft && { draftId: draft.id, replacing: retakeIndex < 0 ? undefined : retaking };
 
   async function shoot() {
     const { current } = camera;
     if (!target || !current) return;
     roomFor(target, pages.length);
-    setFirstNew(firstNew ?? (retakeIndex < 0 ? pages.length : retakeIndex));
+    setFirstNew(firstNew ?? nextIndex);
     setRetaking(undefined);
     await receivePhotos(core, target, async () => [await current.takePhoto()]);
     if (params.replacing) flow.goTo("ScanReview");
@@ -64,8 +66,8 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
     const photos = target && (await chooseFromGallery(core, target, pages.length));
     if (!target || !photos?.length) return;
     setRetaking(undefined);
-    flow.goTo("ScanReview", retakeIndex < 0 ? pages.length : retakeIndex);
-    await receivePhotos(core, target, async () => photos);
+    await attempt(() => receivePhotos(core, target, async () => photos));
+    flow.goTo("ScanReview", nextIndex);
   }
 
   async function review(index: number) {
@@ -133,8 +135,9 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
           <>
             <PageStrip pages={pages} onOpen={review} />
             <Button
-              label={`Review ${countOf(pages.length, "page")}`}
-              variant="plain"
+              label={`Review (${pages.length})`}
+              aria-label={`Review ${countOf(pages.length, "page")}`}
+              variant="secondary"
               onPress={() => review(firstNew ?? 0)}
               style={styles.review}
             />
@@ -186,7 +189,7 @@ function hintFor(draft: Draft | null, retakeIndex: number) {
 
 const styles = StyleSheet.create({
   pages: { minHeight: 76, paddingHorizontal: space.lg },
-  review: { maxWidth: "60%", marginEnd: -space.md },
+  review: { minWidth: 112, paddingHorizontal: space.sm },
   hint: { flex: 1, textAlign: "center" },
   controls: { paddingHorizontal: space.lg, paddingBottom: space.lg },
   side: { flex: 1, flexDirection: "row", justifyContent: "flex-end" },

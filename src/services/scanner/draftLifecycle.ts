@@ -110,7 +110,8 @@ async function draftFrom(core: Core, sql: Sql, fileIds: string[], fileId: string
 /** They share the saved scan's files, which stay on disk for as long as either holds them. */
 function editablePages(core: Core, scan: SavedScan) {
   return Promise.all(
-    scan.pages.map(async ({ sourceUri, corners, quarterTurns, filter, imageUri, thumbnailUri, width, height }) => {
+    scan.pages.map(async (page) => {
+      const { sourceUri, corners, quarterTurns, filter, imageUri, thumbnailUri, width, height, bytesInPdf } = page;
       const look = sourceUri
         ? { sourceUri, corners, quarterTurns, filter }
         : { sourceUri: imageUri, corners: null, quarterTurns: 0, filter: "original" as const };
@@ -118,7 +119,7 @@ function editablePages(core: Core, scan: SavedScan) {
       const image = await core.files.open(imageUri);
       return {
         ...look,
-        ...(image && { imageUri, imageKey, width, height, sizeBytes: image.size }),
+        ...(image && { imageUri, imageKey, width, height, bytesInPdf, sizeBytes: image.size }),
         ...(image && thumbnailUri && { previewUri: imageUri, thumbnailUri, previewKey })
       };
     })

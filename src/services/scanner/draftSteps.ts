@@ -103,8 +103,8 @@ async function perform(core: Core, tools: ScanTools, step: Step, signal: AbortSi
         const thumbnail = await engine.thumbnail(core.files, previewUri, THUMBNAIL_SIDE);
         await store({ previewKey, previewUri, thumbnailUri: await addFile(thumbnail.bytes, thumbnail.extension) });
       } else {
-        const { bytes, extension, width, height } = await engine.finish(core.files, recipe, draft.quality, signal);
-        await store({ imageKey, imageUri: await addFile(bytes, extension), width, height, sizeBytes: bytes.length });
+        const { bytes, extension, ...measures } = await engine.finish(core.files, recipe, draft.quality, signal);
+        await store({ imageKey, imageUri: await addFile(bytes, extension), ...measures, sizeBytes: bytes.length });
       }
     } catch (error) {
       if (!(error instanceof UserError)) throw error;

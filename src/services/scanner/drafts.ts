@@ -23,8 +23,6 @@ export const DOC_TYPE_NAMES: Record<DocType, string> = {
   note: "Note"
 };
 
-const PDF_BYTES_PER_PAGE = 700;
-
 /** Null once the draft has been saved or discarded. */
 export function readDraft(core: Core, id: string) {
   return core.db.read((sql) => draftIn(core, sql, id));
@@ -98,8 +96,8 @@ export function isFinished(draft: Draft, page: DraftPage): page is DraftPage & {
 export function expectedBytes(draft: Draft) {
   const finished = draft.pages.filter((page) => isFinished(draft, page));
   if (finished.length === 0) return null;
-  const average = finished.reduce((sum, page) => sum + page.sizeBytes, 0) / finished.length;
-  return Math.round((average + (draft.format === "pdf" ? PDF_BYTES_PER_PAGE : 0)) * draft.pages.length);
+  const sizes = finished.map((page) => (draft.format === "pdf" && page.bytesInPdf) || page.sizeBytes);
+  return Math.round((sizes.reduce((sum, size) => sum + size) / sizes.length) * draft.pages.length);
 }
 
 /** "Receipt Jan 6, 2027", numbered from the day's second one. */

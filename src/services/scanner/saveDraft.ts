@@ -22,7 +22,7 @@ type FileValues = Pick<
   "uri" | "mime" | "sizeBytes" | "extraBytes" | "pageCount" | "thumbnailUri" | "docType"
 >;
 
-export const LOW_STORAGE_BYTES = 50_000_000;
+const LOW_STORAGE_BYTES = 50_000_000;
 
 /** The free bytes when they are few enough to warn about, or else null. */
 export async function scarceStorage(core: Core) {
@@ -98,11 +98,12 @@ async function pagesOf(core: Core, draft: Draft) {
   const unclaimed = (draft.fileId && (await readScan(core, draft.fileId))?.pages) || [];
   return draft.pages
     .filter((page) => isFinished(draft, page))
-    .map(({ sourceUri, corners, quarterTurns, filter, imageUri, thumbnailUri, width, height }, position): Page => {
+    .map((page, position): Page => {
+      const { sourceUri, corners, quarterTurns, filter, imageUri, thumbnailUri, width, height, bytesInPdf } = page;
       const index = unclaimed.findIndex((saved) => saved.imageUri === imageUri);
       const [saved] = index < 0 ? [] : unclaimed.splice(index, 1);
-      const page = saved ?? { id: core.newId(), sourceUri, corners, quarterTurns, filter, imageUri, width, height };
-      return { ...page, thumbnailUri, position };
+      const record = saved ?? { id: core.newId(), sourceUri, corners, quarterTurns, filter, imageUri, width, height };
+      return { ...record, thumbnailUri, bytesInPdf, position };
     });
 }
 

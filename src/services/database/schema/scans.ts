@@ -34,7 +34,9 @@ export const scanPages = sqliteTable(
     imageUri: text().notNull(),
     thumbnailUri: text(),
     width: integer().notNull(),
-    height: integer().notNull()
+    height: integer().notNull(),
+    /** What the page adds to a PDF, which packs black and white tighter than a PNG does. */
+    bytesInPdf: integer()
   },
   (table) => [index("scan_pages_by_file").on(table.fileId, table.position)]
 );
@@ -87,7 +89,8 @@ export const draftPages = sqliteTable(
     imageUri: text(),
     width: integer().notNull().default(0),
     height: integer().notNull().default(0),
-    sizeBytes: integer().notNull().default(0)
+    sizeBytes: integer().notNull().default(0),
+    bytesInPdf: integer()
   },
   (table) => [index("draft_pages_by_draft").on(table.draftId, table.position)]
 );
