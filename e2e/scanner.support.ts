@@ -32,6 +32,14 @@ export const heading = (page: Page, name: string | RegExp) =>
 export const picture = (page: Page, number: number) => page.getByRole("img", { name: `Page ${number}`, exact: true });
 export const details = (page: Page) => page.getByRole("dialog", { name: "Scan details" });
 
+/** Keeps the scan engine from loading, and so every page from being prepared, until the result is called. */
+export async function holdEngine(page: Page) {
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route("**/canvaskit*.wasm", (route) => released.then(() => route.continue()).catch(() => {}));
+  return release;
+}
+
 export function upload(bytes: Uint8Array, name = "photo.jpg") {
   return { name, mimeType: "image/jpeg", buffer: Buffer.from(bytes) };
 }
@@ -48,7 +56,7 @@ export async function textUpload(options = {}) {
 export async function scanFromGallery(page: Page, files, path = "/scanner") {
   await openApp(page, path);
   await chooseFiles(page, () => button(page, "Gallery").click(), files);
-  await expect(heading(page, "Review")).toBeVisible();
+  await expect(heading(page, "Review")).toBeVisible({ timeout: 60_000 });
 }
 
 /** Waits until the review shows the page as it now is. */

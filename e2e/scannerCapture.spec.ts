@@ -4,6 +4,7 @@ import { pagePhoto } from "../src/test/pagePhoto";
 import { sheetsOf, wordPhoto, wordsOnPages } from "../src/test/scans";
 import {
   heading,
+  holdEngine,
   openDetails,
   pageShown,
   save,
@@ -51,12 +52,11 @@ test("point, shoot, save: two taps, and Back does not return to the camera", asy
 });
 
 test("the shutter does not wait for pages to be prepared", async ({ page }) => {
-  const engine = Promise.withResolvers();
-  await page.route("**/canvaskit*.wasm", (route) => engine.promise.then(() => route.continue()));
+  const releaseEngine = await holdEngine(page);
   await openApp(page, "/scanner");
   await button(page, "Take photo").click({ clickCount: 4 });
   await expect(button(page, /^Page \d, preparing$/)).toHaveCount(4);
-  engine.resolve(null);
+  releaseEngine();
   await expect(button(page, /^Page \d$/)).toHaveCount(4, { timeout: 90_000 });
 });
 

@@ -4,6 +4,7 @@ import { readFileSync } from "node:fs";
 import { savedScanOf, wordPhoto, wordsOnPages } from "../src/test/scans";
 import {
   heading,
+  holdEngine,
   openDetails,
   pageShown,
   picture,
@@ -31,14 +32,13 @@ async function openScan(page, scans: Record<string, string[]>) {
 const storedPdfs = async (page) => (await storedFileNames(page)).filter((name) => name.endsWith(".pdf"));
 
 test("a scan in progress survives a kill and is offered again", async ({ page }) => {
-  await page.route("**/canvaskit*.wasm", () => {});
+  const releaseEngine = await holdEngine(page);
   await scanFromGallery(page, await wordUploads("ALPHA", "BRAVO"));
   await field(await openDetails(page), "Name").fill("Lease");
   await expect(page.locator('[aria-label^="Scan details: Lease"]')).toBeAttached();
-  await page.goto("about:blank");
-  await page.unrouteAll();
 
   await openApp(page, "/scanner");
+  releaseEngine();
   await expect(text(page, "You have an unsaved scan of 2 pages.")).toBeVisible();
   await button(page, "Continue").click();
   await expect(heading(page, "Review")).toBeVisible();
@@ -62,14 +62,13 @@ test("leaving keeps the pages, and discarding removes their files", async ({ pag
 });
 
 test("a cancelled or failed save keeps the draft and leaves no file", async ({ page }) => {
-  const engine = Promise.withResolvers();
-  await page.route("**/canvaskit*.wasm", (route) => engine.promise.then(() => route.continue()));
+  const releaseEngine = await holdEngine(page);
   await scanFromGallery(page, await wordUploads("ALPHA", "BRAVO"));
   await button(page, "Save").click();
   await expect(page.getByRole("progressbar", { name: "Saving" })).toBeVisible();
   await expect(text(page, "Page 1 of 2")).toBeVisible();
   await button(page, "Cancel").click();
-  engine.resolve(null);
+  releaseEngine();
   await pageShown(page);
 
   await page.evaluate(() => {

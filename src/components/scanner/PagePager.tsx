@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from "react";
+import { Fragment, useEffect, useRef, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { space } from "../../theme/metrics";
@@ -9,7 +9,7 @@ import { Measured, type Size } from "./Measured";
 
 type Position = { index: number; onChange(index: number): void };
 
-type Props<Page> = Position & { pages: Page[]; renderPage(page: Page, inView: boolean, room: Size): ReactNode };
+type Props<Page> = Position & { pages: Page[]; renderPage(page: Page, inView: boolean): ReactNode };
 
 /** Pages side by side, swiped one at a time. Only the page in view and its neighbours are drawn. */
 export function PagePager<Page extends { id: string }>(props: Props<Page>) {
@@ -74,9 +74,10 @@ function Strip<Page extends { id: string }>({
       }}
       style={room}
     >
-      {pages.map((page, place) => (
-        <View key={page.id} style={room}>
-          {Math.abs(place - index) <= 1 && renderPage(page, place === index, room)}
+      {/* The slots stay put when a page is deleted, or a browser would scroll after the one it had snapped to. */}
+      {pages.map((page, slot) => (
+        <View key={slot} style={room}>
+          {Math.abs(slot - index) <= 1 && <Fragment key={page.id}>{renderPage(page, slot === index)}</Fragment>}
         </View>
       ))}
     </ScrollView>

@@ -34,7 +34,9 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
   const draft = useCameraDraft(params);
   const flow = useScanFlow(params.draftId);
   const saving = useSaveScan(flow.finish);
-  const failure = useDraftWork(draft);
+  // A batch from the gallery is made safe first, and prepared afterwards.
+  const [copying, setCopying] = useState(false);
+  const failure = useDraftWork(copying ? null : draft);
   const focused = useIsFocused();
   const camera = useRef<Camera>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: "starting" });
@@ -66,7 +68,9 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
     const photos = target && (await chooseFromGallery(core, target, pages.length));
     if (!target || !photos?.length) return;
     setRetaking(undefined);
+    setCopying(photos.length > 1);
     await attempt(() => receivePhotos(core, target, async () => photos));
+    setCopying(false);
     flow.goTo("ScanReview", nextIndex);
   }
 
@@ -118,7 +122,7 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
         ref={camera}
         active={focused}
         torch={torch}
-        status={status}
+        status={draft ? status : { state: "starting" }}
         onStatus={setStatus}
         onGallery={pickFromGallery}
       >
