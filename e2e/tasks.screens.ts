@@ -2,7 +2,7 @@ import { completeTask } from "../src/services/tasks/completion";
 import { deleteTasks } from "../src/services/tasks/handling";
 import { inspect } from "./support/inspect";
 import { button, field, test } from "./support/test";
-import { openTasks, quickAdd, radio, row, rowAction, tabAction, TODAY } from "./tasksSupport";
+import { openTasks, quickAdd, radio, row, rowAction, tabAction, TODAY } from "./tasks.support";
 
 test.use({ timezoneId: "UTC" });
 

@@ -12,7 +12,7 @@ import {
   sheet,
   tabAction,
   TODAY
-} from "./tasksSupport";
+} from "./tasks.support";
 
 test.use({ timezoneId: "UTC" });
 
@@ -242,4 +242,45 @@ test("a long list draws few rows, and scrolls to its end", async ({ page }) => {
     await expect(box(page, "Task 150")).toBeInViewport({ timeout: 500 });
   }).toPass();
   expect(await page.getByRole("checkbox").count()).toBeLessThan(50);
+});
+
+test("Home shows today's tasks, ready to tick", async ({ page }) => {
+  const fill = async (add) => {
+    await add("Late", { dueDate: "2027-01-01" });
+    await add("Tickets", { dueDate: TODAY }, await add("Trip"));
+  };
+  await openTasks(page, fill, "/");
+  await expect(row(page, "Tickets")).toHaveAccessibleName("Tickets, part of Trip");
+  await box(page, "Tickets").click();
+  await button(page, "Nothing due today · 1 overdue from earlier").click();
+  await expectList(page, "Overdue: Late; No date: Trip; Done:");
+});
+
+test.describe("with a finger", () => {
+  test.use({ hasTouch: true });
+
+  test("a sideways swipe deletes, an upward one scrolls, and a hold selects", async ({ page, context }) => {
+    await openTasks(page, async (add) => {
+      for (let number = 1; number <= 30; number++) await add(`Task ${number}`);
+    });
+    const screen = await context.newCDPSession(page);
+    async function touch(title: string, [right, down]: number[], whileHeld = async () => {}) {
+      await row(page, title).click({ trial: true });
+      const { x, y, width, height } = await row(page, title).boundingBox();
+      const at = (share: number) => [{ x: x + width / 2 + right * share, y: y + height / 2 + down * share }];
+      await screen.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: at(0) });
+      for (let step = 1; step <= 10 && (right || down); step++) {
+        await screen.send("Input.dispatchTouchEvent", { type: "touchMove", touchPoints: at(step / 10) });
+      }
+      await whileHeld();
+      await screen.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    }
+    await touch("Task 1", [175, 0]);
+    await expect(button(page, "No date, 29")).toBeVisible();
+    await touch("Task 7", [0, -300]);
+    await expect(box(page, "Task 2")).not.toBeInViewport();
+    await page.reload();
+    await touch("Task 3", [0, 0], () => expect(text(page, "1 selected")).toBeVisible());
+    await expect(page.getByRole("checkbox", { name: "Select Task 3", exact: true })).toBeChecked();
+  });
 });

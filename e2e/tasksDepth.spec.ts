@@ -1,5 +1,5 @@
 import { chooseFiles, button, expect, field, openApp, test, text } from "./support/test";
-import { box, expectList, openTasks, radio, row, rowAction, sheet, tabAction, TODAY } from "./tasksSupport";
+import { box, expectList, openTasks, radio, row, rowAction, sheet, tabAction, TODAY } from "./tasks.support";
 
 test.use({ timezoneId: "UTC" });
 

@@ -71,7 +71,7 @@ export function QuickAddField({ draft, onSubmit, ...field }: Props) {
             {index + 1}. {joinCaption(task.title, deadlineLabel(task, today), task.list)}
           </Text>
         ))}
-      {tasks.length > LINES_PREVIEWED && <Text variant="caption">and {tasks.length - LINES_PREVIEWED} more</Text>}
+      {tasks.length > LINES_PREVIEWED && <Text variant="caption">and {lineCount - LINES_PREVIEWED} more</Text>}
     </Stack>
   );
 }

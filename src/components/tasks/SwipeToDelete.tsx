@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type PropsWithChildren } from "react";
+import { useEffect, useLayoutEffect, useMemo, useState, type PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -20,6 +20,7 @@ type Props = PropsWithChildren<{
 const START_DISTANCE = 16;
 const DELETE_DISTANCE = 110;
 const OFF_SCREEN = 760;
+const DROPPED_WITHIN_MS = 300;
 const SLIDE = { duration: 160 };
 
 const useArmed = create(() => false);
@@ -40,16 +41,23 @@ function Swipeable({ id, onSwiping, onDelete, children }: Props) {
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const moved = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  // The list reuses a row for another task.
+  useLayoutEffect(() => offset.set(0), [id, offset]);
+
   const pan = useMemo(() => {
     function begin() {
       setSwipedId(id);
       onSwiping(true);
     }
     async function finish(deleted: boolean) {
-      if (deleted) await attempt(() => onDelete(id));
+      onSwiping(false);
+      if (deleted) {
+        await attempt(() => onDelete(id));
+        // The row stays aside until the list drops it. If it is still here by then, the delete failed.
+        await new Promise((resolve) => setTimeout(resolve, DROPPED_WITHIN_MS));
+      }
       offset.set(0);
       setSwipedId(null);
-      onSwiping(false);
     }
     return Gesture.Pan()
       .activeOffsetX([-START_DISTANCE, START_DISTANCE])

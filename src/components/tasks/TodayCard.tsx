@@ -32,7 +32,7 @@ export function TodayCard() {
   return (
     <Card style={styles.card}>
       <Touchable onPress={openTasks} style={styles.line}>
-        <Text variant="eyebrow" style={styles.fill}>
+        <Text variant="heading" style={styles.fill}>
           Today’s tasks
         </Text>
         <Icon name="chevron-forward" size={18} tone="gold" />
@@ -78,7 +78,7 @@ export function TodayCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: space.xs },
+  card: { gap: 0, paddingVertical: space.sm },
   line: { flexDirection: "row", alignItems: "center", paddingVertical: space.xs },
   fill: { flex: 1 },
   task: { flexDirection: "row", marginStart: -space.md }

@@ -2,6 +2,7 @@
 import { dayOf } from "../dates";
 import { parseQuickAdd, partLabel, pastedLines, type QuickAdd, type QuickAddOptions } from "../quickAdd/quickAdd";
 import { withRepeat } from "./deadlines";
+import { MAX_PASTED_TASKS } from "./limits";
 import { BLANK_TASK, type TaskValues } from "./taskValues";
 
 type Values = Partial<TaskValues>;
@@ -33,7 +34,10 @@ export function readDraft({ text, picked, dismissed, oneALine }: Draft, options:
   const lines = pastedLines(text);
   const today = dayOf(options.now);
   if (lines.length > 1 && oneALine) {
-    const tasks = lines.map((line) => combine(shared, parseQuickAdd(line, options), {}, today));
+    // One past the limit is enough for saving to refuse.
+    const tasks = lines
+      .slice(0, MAX_PASTED_TASKS + 1)
+      .map((line) => combine(shared, parseQuickAdd(line, options), {}, today));
     return { tasks, fields: shared, chips: [], lineCount: lines.length };
   }
   const { first, rest } = splitFirstLine(text);

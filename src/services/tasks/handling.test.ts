@@ -155,9 +155,10 @@ test.each([
   expect(await rows()).toEqual([]);
 });
 
-test("one bad line of a paste is named, and none is added", async () => {
+test("a paste with a bad line or too many says so, and adds none", async () => {
   const { core, rows } = await openTaskShelf();
   await expect(createTasks(core, [{ title: "Milk" }, { title: "x".repeat(201) }])).rejects.toThrow("Task 2: Keep");
+  await expect(createTasks(core, Array(501).fill({ title: "Milk" }))).rejects.toThrow("up to 500 tasks");
   expect(await rows()).toEqual([]);
 });
 

@@ -1,0 +1,28 @@
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+
+import { App } from "../../../App";
+import { system } from "../../test/phone/notifications";
+
+const PATIENT = { timeout: 60_000 };
+
+const find = (role, name) => screen.findByRole(role, { name }, PATIENT);
+const press = async (role, name) => fireEvent.press(await find(role, name));
+const scheduledTitles = () => [...system.scheduled.values()].map(({ content }) => content.title);
+const expectScheduled = (titles) => waitFor(() => expect(scheduledTitles()).toEqual(titles), PATIENT);
+
+test("a task is added with a reminder, renamed and ticked, and its notification follows", async () => {
+  render(<App />);
+  await press("tab", "Tasks");
+  await press("button", "New task");
+  fireEvent.changeText(screen.getByLabelText("Title"), "Pay rent in 3 days !high");
+  await press("switch", "Reminder");
+  fireEvent(screen.getByLabelText("Title"), "submitEditing");
+  await expectScheduled(["Pay rent"]);
+
+  await press("button", /^Pay rent, .*has a reminder, High priority$/);
+  fireEvent.changeText(await screen.findByDisplayValue("Pay rent", {}, PATIENT), "Pay the rent");
+  await expectScheduled(["Pay the rent"]);
+
+  await press("checkbox", "Done");
+  await expectScheduled([]);
+});
