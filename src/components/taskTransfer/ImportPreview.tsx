@@ -27,7 +27,8 @@ export function ImportPreview({ plan }: { plan: ImportPlan }) {
     counts.reminding > 0 && `${counts.reminding.toLocaleString()} with reminders`,
     counts.lists > 0 && countOf(counts.lists, "list"),
     counts.tags > 0 && countOf(counts.tags, "tag")
-  );
+    // A count stays on one line with its word.
+  ).replace(/(\d) /g, "$1\u00a0");
   const withLeftovers = fresh.filter(({ leftovers }) => leftovers.length > 0);
   return (
     <>

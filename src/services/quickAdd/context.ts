@@ -29,20 +29,26 @@ type Surroundings = {
 const FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|[57]\/8|24\/7)$/;
 
 /** The phrases that mean what they look like, the most certain last. */
-export function believable(text: string, phrases: Phrase[]) {
+export function believable(text: string, found: Phrase[]) {
+  const phrases = found.filter(({ certainty, lead }) => lead || certainty !== "led");
   const line = { usesCase: /(?:^|\s)[a-z]/.test(text), opening: /\S+/.exec(text)?.[0] ?? "" };
   const kept: Phrase[] = [];
   // From the right: a phrase ends its clause only if what follows it leaves the title too.
   for (const [index, phrase] of [...phrases.entries()].reverse()) {
     const next = areNeighbours(text, phrase, kept[0]) ? kept[0] : undefined;
     const previous = areNeighbours(text, phrases[index - 1], phrase) ? phrases[index - 1] : undefined;
+    // In "move it to Friday 3pm" and "the 3pm Friday meeting", neither half is the task's own.
+    const previousIsTaken = previous && isTaken(text, previous);
+    if (previousIsTaken && previous.kind === "date" && phrase.kind === "time") continue;
     const surroundings = {
       ...line,
       phrase,
       body: text.slice(phrase.bodyStart, phrase.end),
       before: previous && isMarker(previous) ? "" : wordBefore(text, phrase.start),
       after: next ? "" : wordAfter(text, phrase.end),
-      isPaired: [previous, next].some((other) => other && !isMarker(other) && other.kind !== phrase.kind)
+      isPaired: [!previousIsTaken && previous, next].some(
+        (other) => other && !isMarker(other) && other.kind !== phrase.kind
+      )
     };
     if (isBelievable(surroundings)) kept.unshift(phrase);
   }
@@ -82,10 +88,16 @@ const STANDS_ALONE: Record<Phrase["certainty"], (place: Surroundings) => boolean
 };
 
 function belongsToWordBefore({ phrase, before, body, after }: Surroundings) {
-  if (phrase.lead || /^(?:in|within|on|at|every!?|each)\s/i.test(body)) return false;
+  if (phrase.lead || /^(?:in|within|on|at)\s/i.test(body)) return false;
+  if (/^(?:every|each)\b/i.test(body)) return isDeterminer(before) && !endsClause(after);
   if (isLooseDeterminer(before)) return /^sun$/i.test(body) || !endsClause(after);
   // A capital A is a name: "vitamin A daily".
   return (isDeterminer(before) && before !== "A") || pointsElsewhere(before);
+}
+
+function isTaken(text: string, { lead, certainty, start }: Phrase) {
+  const before = wordBefore(text, start);
+  return !lead && certainty === "plain" && (isDeterminer(before) || pointsElsewhere(before));
 }
 
 function isPartOfName({ phrase, body, before, after, opening, isPaired, usesCase }: Surroundings) {
@@ -121,10 +133,8 @@ function isOtherNumber({ phrase, body, before, after, opening, isPaired }: Surro
 }
 
 function isPageOrLevel({ before, after }: Surroundings) {
-  return (
-    /^(?:the|a|an|all|at|level|from|to)$/.test(before) ||
-    /^(?:of|to|and|bugs?|incidents?|tickets?|issues?)$/i.test(after)
-  );
+  const describesNext = before !== "" && (!endsClause(after) || /^(?:to|and)$/.test(after));
+  return describesNext || /^(?:the|a|an|all|at|level|from|to)$/.test(before);
 }
 
 /** "for" leads a date only loosely: "tickets for Friday" are bought before it. */

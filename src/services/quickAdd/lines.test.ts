@@ -230,6 +230,12 @@ const ORDINARY = `
   Read Matthew 5:10
   Schedule a 1:1
   Bake at 350
+  Buy 10 5/8 screws
+  Buy 2 Sunday papers
+  Move the review to Friday at 3pm
+  Cancel the 3pm Friday meeting
+  Fix the every day carry bag
+  Finish p1 tasks
   Watch The Day After Tomorrow
   Write end of year review
   Cancel 3pm call

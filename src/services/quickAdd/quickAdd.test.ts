@@ -53,11 +53,11 @@ describe("quick add", () => {
   });
 
   it("knows existing names with spaces, in their own spelling", () => {
-    const known = { lists: ["Home", "Home Office", "2027"], tags: ["Deep Work"] };
-    expect(parse("Desk #home office @deep work", known)).toMatchObject({
+    const known = { lists: ["Home", "Home Office", "2027"], tags: ["Slow Jobs"] };
+    expect(parse("Desk #home office @slow jobs", known)).toMatchObject({
       title: "Desk",
       list: "Home Office",
-      tags: ["Deep Work"]
+      tags: ["Slow Jobs"]
     });
     expect(parse("Desk #home officer", known)).toMatchObject({ title: "Desk officer", list: "Home" });
     expect(parse("Goals #2027", known).list).toBe("2027");
