@@ -17,6 +17,12 @@
       #root {
         display: flex;
       }
+      /* The navigator hides a covered screen with display: none, at which its list measures 0 and loses its place. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        content-visibility: hidden;
+        pointer-events: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #152038;

@@ -26,3 +26,4 @@ jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-US", regionCode: "US", currencyCode: "USD", decimalSeparator: "." }],
   getCalendars: jest.fn(() => [{ firstWeekday: 1, timeZone: "America/New_York" }])
 }));
+jest.mock("expo-audio", () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
