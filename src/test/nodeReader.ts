@@ -4,7 +4,7 @@ import { UserError } from "../services/errors";
 import { openNetworks } from "../services/recognition/engine/networks";
 import { readPage } from "../services/recognition/engine/readPage";
 import type { QueueTools } from "../services/recognition/queue";
-import { decodeWithSkia, disposing, readImage } from "../services/scanner/imaging/skia";
+import { decodeWithSkia } from "../services/scanner/imaging/skia";
 import { rebuildScanPdf } from "../services/scanner/scanPdf";
 import { readStored } from "../services/storage/bytes";
 import { nodeGraphics, nodeScanEngine } from "./nodeScanEngine";
@@ -19,7 +19,7 @@ export async function openNodeReader() {
     async read(image: Uint8Array, onProgress?: (done: number) => void) {
       const picture = await decodeWithSkia(graphics, image);
       if (!picture) throw new UserError("This is not an image that can be read.");
-      const pixels = await disposing(async (own) => readImage(graphics, own(await picture.imageAt(picture))));
+      const pixels = await picture.pixelsAt(picture);
       picture.close();
       return readPage(networks, pixels, onProgress);
     }

@@ -84,7 +84,7 @@ export async function pagePhoto(options: PagePhotoOptions = {}) {
     const pixels = readCanvas(canvas, { width, height });
     if (askew) expose(pixels, options.shadow ?? 1, random);
     return {
-      bytes: await encodeJpeg(graphics, own(imageOf(graphics, pixels)), 90),
+      bytes: await encodeJpeg(graphics, own(imageOf(graphics, pixels)), { quality: 90, maxBytes: Infinity }),
       width,
       height,
       corners: corners && (corners.map(([x, y]) => [x / width, y / height]) as Quad),

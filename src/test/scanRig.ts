@@ -3,7 +3,7 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import type { PageRecipe, PdfPlan, ScanQuality } from "../services/scanner/engine";
-import { decodeWithSkia, disposing, readImage } from "../services/scanner/imaging/skia";
+import { decodeWithSkia } from "../services/scanner/imaging/skia";
 import type { AddFile } from "../services/storage/newFiles";
 import type { Pixels, Quad } from "../types/geometry";
 import { nodeFileStore, scratchFolder } from "./nodeCore";
@@ -51,7 +51,7 @@ export async function openScanRig() {
 export async function pixelsOf(image: Uint8Array) {
   const graphics = await nodeGraphics();
   const picture = (await decodeWithSkia(graphics, image))!;
-  return disposing(async (own) => readImage(graphics, own(await picture.imageAt(picture)))).finally(picture.close);
+  return picture.pixelsAt(picture).finally(picture.close);
 }
 
 /** The mean red, green and blue of a box given in fractions of the image. */

@@ -70,7 +70,7 @@ export function createScanEngine(device: ImagingDevice): ScanEngine {
       forThumbnails(async ({ open }) => {
         const photo = await open(files, imageUri);
         const size = withinLongSide(photo, longSide);
-        return { ...size, extension: "jpg", bytes: await photo.jpegAt(size, SCREEN_JPEG.quality) };
+        return { ...size, extension: "jpg", bytes: await photo.jpegAt(size, SCREEN_JPEG) };
       }),
 
     buildPdf: (files, plan) => buildPdf(files, plan, cancellablePacer(plan.signal))

@@ -1,5 +1,6 @@
 import type { Skia, SkImage } from "@shopify/react-native-skia";
 
+import type { Pixels } from "../../../types/geometry";
 import type { PickedFile } from "../../storage/fileStore";
 
 export type Size = { width: number; height: number };
@@ -9,11 +10,14 @@ export type Aside = <Args extends unknown[], Result>(work: (...args: Args) => Re
 
 export type Graphics = { skia: typeof Skia; aside: Aside };
 
+export type JpegTarget = { quality: number; maxBytes: number };
+
 /** A decoded image: upright, and on white where it was transparent. */
 export type Picture = Size & {
   /** Downsized by averaging. The caller disposes of it. */
   imageAt(size: Size): Promise<SkImage>;
-  jpegAt(size: Size, quality: number): Promise<Uint8Array>;
+  pixelsAt(size: Size): Promise<Pixels>;
+  jpegAt(size: Size, target: JpegTarget): Promise<Uint8Array>;
   close(): void;
 };
 

@@ -6,7 +6,7 @@ import type { ImagingDevice, Size } from "./device";
 import { readImageHeader } from "./imageHeader";
 import { outlineOf } from "./perspective";
 import type { Photo } from "./photo";
-import { encodeWithin } from "./quality";
+
 import { areaOf, scaled } from "./sizes";
 
 const MAX_MEGAPIXELS = 120;
@@ -41,5 +41,5 @@ export async function encodeSource(photo: Photo, corners: Quad | null): Promise<
     )
   );
   const quality = areaOf(size) < SMALL_SOURCE_PIXELS ? SMALL_SOURCE_QUALITY : SOURCE_JPEG.quality;
-  return { ...size, bytes: await encodeWithin({ ...SOURCE_JPEG, quality }, (each) => photo.jpegAt(size, each)) };
+  return { ...size, bytes: await photo.jpegAt(size, { ...SOURCE_JPEG, quality }) };
 }

@@ -4,7 +4,7 @@ import type { Pixels, Quad } from "../../../types/geometry";
 import type { Breathe, Graphics, Picture, Size } from "./device";
 import { inverse, squareToQuad, type Outline } from "./perspective";
 import { areaOf, scaled, withinLongSide } from "./sizes";
-import { CLAMP, disposing, LINEAR, NO_MIPMAPS, readCanvas, readImage, REPLACE, sizeOf } from "./skia";
+import { CLAMP, disposing, LINEAR, NO_MIPMAPS, readCanvas, REPLACE, sizeOf } from "./skia";
 
 export type Photo = ReturnType<typeof photoOf>;
 
@@ -28,10 +28,7 @@ export function photoOf(graphics: Graphics, picture: Picture) {
     jpegAt: picture.jpegAt,
 
     async pixelsAt(longSide: number) {
-      if (!samples.has(longSide)) {
-        const size = withinLongSide(picture, longSide);
-        samples.set(longSide, await disposing(async (own) => readImage(graphics, own(await picture.imageAt(size)))));
-      }
+      if (!samples.has(longSide)) samples.set(longSide, await picture.pixelsAt(withinLongSide(picture, longSide)));
       return samples.get(longSide)!;
     },
 

@@ -1,8 +1,6 @@
 import type { PageRecipe, ScanQuality } from "../engine";
-import type { Size } from "./device";
+import type { JpegTarget, Size } from "./device";
 import { areaOf, elongationOf, longSideOf, scaled } from "./sizes";
-
-export type JpegTarget = { quality: number; maxBytes: number };
 
 /** `dpi` and `maxBytes` are for an A4 page. */
 const LEVELS = {

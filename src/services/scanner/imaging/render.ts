@@ -2,12 +2,12 @@ import type { Pixels } from "../../../types/geometry";
 import type { FinishedPage, PageRecipe } from "../engine";
 import { encodeGroup4 } from "../pdf/faxCoding";
 import { encodeBilevelPng } from "./bilevelPng";
-import type { Breathe, Graphics, Size } from "./device";
+import type { Breathe, Graphics, JpegTarget, Size } from "./device";
 import { toneMapFor } from "./filters";
 import type { Lighting } from "./lighting";
 import type { Outline } from "./perspective";
 import type { Photo } from "./photo";
-import { encodeWithin, type JpegTarget } from "./quality";
+
 import { matchShadowEdges } from "./shadowEdges";
 import { areaOf } from "./sizes";
 import { disposing, encodeJpeg, imageOf } from "./skia";
@@ -49,7 +49,7 @@ export async function renderPage(
 function jpegOf(graphics: Graphics, pixels: Pixels, target: JpegTarget): Promise<FinishedPage> {
   return disposing(async (own) => {
     const image = own(imageOf(graphics, pixels));
-    const bytes = await encodeWithin(target, (quality) => encodeJpeg(graphics, image, quality));
+    const bytes = await encodeJpeg(graphics, image, target);
     return { width: pixels.width, height: pixels.height, extension: "jpg", bytes, bytesInPdf: bytes.length };
   });
 }

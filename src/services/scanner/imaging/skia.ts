@@ -1,7 +1,8 @@
-import type { ImageInfo, SkCanvas, SkImage } from "@shopify/react-native-skia";
+import type { ImageInfo, SkCanvas, SkImage, SkSurface } from "@shopify/react-native-skia";
 
 import type { Pixels } from "../../../types/geometry";
-import type { Graphics, Picture, Size } from "./device";
+import type { Graphics, JpegTarget, Picture, Size } from "./device";
+import { encodeWithin } from "./quality";
 import { areaOf, scaled } from "./sizes";
 
 // Skia's enums, by value: importing them would load its React bindings.
@@ -43,18 +44,8 @@ export function readCanvas(canvas: SkCanvas, { width, height }: Size): Pixels {
   return { data: made(canvas.readPixels(0, 0, layoutOf({ width, height }))) as Uint8Array, width, height };
 }
 
-export function readImage(graphics: Graphics, image: SkImage) {
-  return disposing(async (own) => {
-    const size = sizeOf(image);
-    // Reading the image itself would start a GPU context on a phone.
-    const canvas = own(graphics.skia.Surface.Make(size.width, size.height)).getCanvas();
-    canvas.drawImage(image, 0, 0);
-    return readCanvas(canvas, size);
-  });
-}
-
-export async function encodeJpeg({ aside }: Graphics, image: SkImage, quality: number) {
-  return made(await aside(encodeImage, image, JPEG, quality));
+export function encodeJpeg({ aside }: Graphics, image: SkImage, target: JpegTarget) {
+  return encodeWithin(target, async (quality) => made(await aside(encodeImage, image, JPEG, quality)));
 }
 
 /** Skia applies the EXIF orientation as it decodes. */
@@ -72,8 +63,9 @@ export function decodeWithSkia(graphics: Graphics, bytes: Uint8Array): Promise<P
     return {
       ...sizeOf(whole),
       imageAt: (size) => resized(graphics, whole, size),
-      jpegAt: (size, quality) =>
-        disposing(async (own) => encodeJpeg(graphics, own(await resized(graphics, whole, size)), quality)),
+      pixelsAt: (size) => drawn(graphics, whole, size, (surface) => readCanvas(surface.getCanvas(), size)),
+      jpegAt: (size, target) =>
+        disposing(async (own) => encodeJpeg(graphics, own(await resized(graphics, whole, size)), target)),
       close: () => whole.dispose()
     };
   });
@@ -83,13 +75,17 @@ export function sizeOf(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
-function resized({ skia, aside }: Graphics, image: SkImage, size: Size) {
+function resized(graphics: Graphics, image: SkImage, size: Size) {
+  return drawn(graphics, image, size, (surface) => surface.makeImageSnapshot());
+}
+
+function drawn<T>({ skia, aside }: Graphics, image: SkImage, size: Size, take: (surface: SkSurface) => T) {
   return disposing(async (own) => {
     const surface = own(skia.Surface.Make(size.width, size.height));
     const canvas = surface.getCanvas();
     canvas.scale(size.width / image.width(), size.height / image.height());
     await aside(drawOnWhite, canvas, image, LINEAR, NEAREST_MIPMAP);
-    return surface.makeImageSnapshot();
+    return take(surface);
   });
 }
 
