@@ -57,7 +57,7 @@ test("a receipt's details become a file name and an expense", async ({ page }) =
   await expect(heading(page, "MAPLE STREET MARKET 2026-03-04 22.23")).toBeVisible();
 
   await button(page, "Add as expense").click();
-  await expect(field(page, "Amount")).toHaveValue("22.23");
+  await expect(field(page, "Amount (USD)")).toHaveValue("22.23");
   await expect(field(page, "Note")).toHaveValue("MAPLE STREET MARKET");
   await page.getByRole("radio", { name: "Food" }).click();
   await button(page, "Save").click();

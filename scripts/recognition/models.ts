@@ -19,8 +19,17 @@ const FLOAT = 1;
 const INT8 = 3;
 const INTS = 7;
 const RUNTIME_OPERATORS = "com.microsoft";
-const LATIN = /^[ -~À-ÖØ-öø-ÿ×§°®£¥]$/;
-const LOOK_ALIKES: Record<string, string> = { "‘": "'", "’": "'", "“": '"', "”": '"', "—": "-", "∶": ":", "·": "." };
+const LATIN = /^[ -~À-ÖØ-öø-ÿ§°®£¥]$/;
+const LOOK_ALIKES: Record<string, string> = {
+  "‘": "'",
+  "’": "'",
+  "“": '"',
+  "”": '"',
+  "—": "-",
+  "∶": ":",
+  "·": ".",
+  "×": "x"
+};
 
 const load = createRequire(import.meta.url);
 const runtimeFolder = dirname(load.resolve("onnxruntime-web/wasm"));

@@ -1,3 +1,4 @@
+import { mended } from "./mend";
 import type { Networks } from "./networks";
 import { cutOut, type Plane, type Strip } from "./planes";
 import { withSpaces, type Sign } from "./spaces";
@@ -24,7 +25,7 @@ export async function readLine(networks: Networks, page: Plane, strip: Strip, zo
   const width = Math.min(LONGEST_PIXELS, STEP_PIXELS * Math.max(3, Math.round((zoom.width * aspect) / STEP_PIXELS)));
   const line = withFullContrast(cutOut(page, strip, width, zoom.height));
   const signs = signsIn(await networks.recognise(line), networks.alphabet);
-  const text = withSpaces(signs, line, width / aspect);
+  const text = mended(withSpaces(signs, line, width / aspect));
   const chances = signs.map(({ chance }) => chance);
   const confidence = chances.reduce((sum, chance) => sum + chance, 0) / Math.max(1, chances.length);
   return { text, confidence, weakest: Math.min(confidence, ...chances), pitch: aspect / (text.length + 0.5) };

@@ -12,6 +12,7 @@ import { readScan } from "../../scanner/savedScans";
 import { readWaitingPages } from "../queue";
 import { receiptDetails } from "../receipt/details";
 import { plainText } from "../rows";
+import { mended } from "./mend";
 import { inReadingOrder } from "./readingOrder";
 
 vi.setConfig({ testTimeout: 240_000 });
@@ -103,4 +104,10 @@ test("columns of prose are read one after the other, and a table row by row", ()
   expect(order(prose)).toEqual(prose);
   const table = rows.flatMap((row) => [line(`one thing we bought ${row}`, 0, row), line("2.50", 700, row, 60)]);
   expect(order(table)).toEqual(table);
+});
+
+test("look-alikes are mended inside words and amounts, and codes are left alone", () => {
+  expect(mended("Ja1an exchan9es INV0ICE f4.50 O. 00 27. 50")).toBe("Jalan exchanges INVOICE £4.50 0.00 27.50");
+  const sound = "Table1 A1B2 1st of4.50 SW1A 0AA No. 12 05. 06. 2026";
+  expect(mended(sound)).toBe(sound);
 });

@@ -11,12 +11,17 @@ type Found = Strip & Reading;
 const QUICK_HEIGHT = 40;
 const CAREFUL_HEIGHT = 48;
 /** Time grows with the pixels given to each character. With too few, the network skips characters. */
-const QUICK_PITCH = 16;
-const CAREFUL_PITCH = 22;
-const CROWDED_PITCH = 13;
+const QUICK_PITCH = 15;
+const CAREFUL_PITCH = 19;
+const CROWDED_PITCH = 12.5;
 const USUAL_PITCH = 0.4;
-const SURE = 0.9;
+/** Limits on a line's mean chance, and on that of its weakest character. */
+const SURE = 0.8;
 const LEGIBLE = 0.6;
+const SURE_CHARACTER = 0.6;
+const SURE_DATE = 0.95;
+/** Lines that read the right way up rarely leave more doubt than this. */
+const UPRIGHT_DOUBT = 0.08;
 const SAMPLE_LINES = 4;
 /** A photograph of gravel or cloth can look like thousands of lines. */
 const MOST_LINES = 600;
@@ -33,7 +38,12 @@ export async function readPage(networks: Networks, pixels: Pixels, onProgress?: 
   }
   return inReadingOrder(lines.filter(isLegible)).map(({ line, continuesRow }): ReadLine => {
     const box = cornersOf(line).map(([x, y]) => [share(x, page.width), share(y, page.height)]) as Quad;
-    return { text: line.text, box, ...(continuesRow && { continuesRow }), ...(line.weakest < 0.6 && { unsure: true }) };
+    return {
+      text: line.text,
+      box,
+      ...(continuesRow && { continuesRow }),
+      ...(line.weakest < SURE_CHARACTER && { unsure: true })
+    };
   });
 }
 
@@ -50,7 +60,7 @@ async function readSample(networks: Networks, page: Plane, strips: Strip[]) {
     return { lines, doubt };
   }
   const upright = await read(sample);
-  const turned = upright.doubt > 0.05 ? await read(sample.map(turn)) : upright;
+  const turned = upright.doubt > UPRIGHT_DOUBT ? await read(sample.map(turn)) : upright;
   return turned.doubt < upright.doubt ? { lines: turned.lines, rest: rest.map(turn) } : { lines: upright.lines, rest };
 }
 
@@ -58,13 +68,19 @@ async function readSample(networks: Networks, page: Plane, strips: Strip[]) {
 async function readClosely(networks: Networks, page: Plane, strip: Strip, pitch: number): Promise<Found> {
   const zoom = zoomFor(QUICK_HEIGHT, QUICK_PITCH, pitch);
   const quick = await readLine(networks, page, strip, zoom);
-  const crowded = quick.pitch * zoom.width < CROWDED_PITCH;
-  const doubtful = (quick.weakest < 0.7 && /\d[.,:/-]|[.,:/-]\d/.test(quick.text)) || quick.confidence < SURE;
-  if (!crowded && !doubtful) return { ...strip, ...quick };
-  const z = zoomFor(CAREFUL_HEIGHT, CAREFUL_PITCH, Math.min(pitch, quick.pitch));
-  const careful = await readLine(networks, page, strip, z);
+  if (!needsCloserLook(quick, zoom)) return { ...strip, ...quick };
+  const closer = zoomFor(CAREFUL_HEIGHT, CAREFUL_PITCH, Math.min(pitch, quick.pitch));
+  const careful = await readLine(networks, page, strip, closer);
   const evidence = ({ text, confidence }: Reading) => text.replaceAll(" ", "").length * confidence ** 2;
   return { ...strip, ...(evidence(careful) >= evidence(quick) ? careful : quick) };
+}
+
+function needsCloserLook({ text, confidence, weakest, pitch }: Reading, zoom: Zoom) {
+  if (pitch * zoom.width < CROWDED_PITCH || confidence < SURE) return true;
+  // A receipt's sums check its amounts, but nothing checks its date.
+  const year = /\d\d?[-/.]\d\d?[-/.](\d+)/.exec(text)?.[1];
+  if (year) return weakest < SURE_DATE || year.length % 2 === 1;
+  return weakest < SURE_CHARACTER && /\d[.,:/-]|[.,:/-]\d/.test(text);
 }
 
 function zoomFor(height: number, pixelsPerCharacter: number, pitch: number): Zoom {

@@ -12,12 +12,15 @@ const WITH_CENTS = new RegExp(
 /** A faint or smudged point, trusted only beside a label. */
 const WITH_DASH = /(^|[^\d-])(\d{1,5})-(\d\d)()$/g;
 const WHOLE = new RegExp(String.raw`(^|[^\d.,])(${GROUPED}|\d{1,9})()()(?:[.,/]-)?\D{0,4}$`, "g");
+/** Without cents or one of these, a total could be of kilos or boxes. */
+const ABOUT_MONEY = /[$£¥]|\b(?:cash|change|paid|card|tunai|Rs|Rp|INR|JPY|KRW|IDR|HUF|kr)\b/i;
 /** In these currencies 1.250 is one and a quarter. */
 const THOUSANDTHS = /\b(?:0[.,]\d{3}|KWD|KD|BD|OMR|JOD|TND|LYD)\b/;
 
 export function moneyRows(rows: PrintedRow[]): MoneyRow[] {
   const hasCents = rows.some((row) => amountsIn(row, WITH_CENTS).length > 0);
-  if (!hasCents && rows.some(({ text }) => THOUSANDTHS.test(text))) return [];
+  const shows = (pattern: RegExp) => rows.some(({ text }) => pattern.test(text));
+  if (!hasCents && (shows(THOUSANDTHS) || !shows(ABOUT_MONEY))) return [];
   return rows.flatMap((row, index) => {
     const above = rows[index - 1];
     const usual = hasCents ? WITH_CENTS : WHOLE;

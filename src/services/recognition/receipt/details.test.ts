@@ -54,9 +54,10 @@ describe("the total", () => {
     ["prices alone", "Tea  2.00 | Cake  3.50"],
     ["a subtotal alone", "Subtotal  12.00"],
     ["cash without its change", "Tea  2.00 | Cash  10.00"],
+    ["a count of things", "Boxes  12 | Total  465"],
     ["a refund", "Kettle  -25.00 | Total  -25.00"],
     ["a total that the payment contradicts", "Total  19.60 | Cash  20.00 | Change  1.40"],
-    ["money counted in thousandths", "Total KD  1.250"]
+    ["money counted in thousandths", "Total KD  1.250 | Cash  1.250"]
   ])("is blank for %s", (_, text) => expect(read(text).total).toBeNull());
 
   test("is told from subtotal, tax, cash and change on any bill, with points or commas", () => {
