@@ -19,8 +19,8 @@ export const test = base.extend({
     },
     { scope: "worker" }
   ],
-  permissions: ["camera"],
   async page({ page }, provide) {
+    await page.context().grantPermissions(["camera"]);
     await page.addInitScript(() => (localStorage.settings ??= '{"state":{"readScans":false},"version":1}'));
     await provide(page);
   }

@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import { File, Paths } from "expo-file-system";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
@@ -22,6 +23,7 @@ jest.mock("expo-camera", () => {
     }
   };
 });
+jest.mock("expo-audio", () => require("../test/phone/audio"));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn(), getPendingResultAsync: jest.fn() }));
 
 // Skia is native. The real engine has its own tests, and runs under these screens in the browser.
@@ -39,6 +41,8 @@ jest.mock("./scanEngine", () => {
 
 const SLOW = { timeout: 60_000 };
 
+const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
 function cachedFile(name, ...bytes) {
   const file = new File(Paths.cache, name);
   file.write(Uint8Array.from(bytes));
@@ -54,12 +58,14 @@ function layOut() {
 
 async function press(name, role = "button") {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }, SLOW));
+  await settle();
 }
 
 async function arriveAt(name) {
   await screen.findByRole("heading", { name }, SLOW);
-  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  await settle();
   layOut();
+  await settle();
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -70,7 +76,8 @@ test("a denied camera is asked for once, and starts on return from the settings"
   Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: true });
   const onStatus = jest.fn();
   render(<CameraPreview torch onStatus={onStatus} />);
-  await waitFor(() => expect(onStatus).toHaveBeenLastCalledWith({ state: "denied" }));
+  await settle();
+  expect(onStatus).toHaveBeenLastCalledWith({ state: "denied" });
   expect(screen.queryByTestId("camera")).toBeNull();
 
   await act(() => listen.mock.lastCall[1]("active"));
@@ -103,6 +110,7 @@ test("two shots go through every screen to a saved scan, and leave nothing in th
   const shots = [cachedFile("one.jpg", 1), cachedFile("two.jpg", 2)];
   shots.forEach(({ uri }) => mockTakePicture.mockResolvedValueOnce({ uri }));
 
+  await AsyncStorage.setItem("settings", '{"state":{"readScans":false},"version":1}');
   render(<App />);
   await press("Scan a document");
   await arriveAt("Scan");
