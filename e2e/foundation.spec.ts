@@ -78,26 +78,3 @@ test("a failed write is shown, and the form keeps what was typed", async ({ page
   await openApp(page, "/diary");
   await expect(text(page, "Not to be lost")).toBeVisible();
 });
-
-test("a reminder rings in the browser, and a tap opens its task", async ({ page }) => {
-  await page.clock.install({ time: new Date("2027-03-03T08:50") });
-  await page.addInitScript(() => {
-    window.rung = [];
-    window.Notification = class {
-      static permission = "granted";
-      constructor(title) {
-        window.rung.push(Object.assign(this, { title, close() {} }));
-      }
-    };
-  });
-  await openSeeded(page, "/", (core) =>
-    createTask(core, { title: "Catch the ferry", dueDate: "2027-03-03", dueTime: "09:00", reminder: true })
-  );
-  await expect(text(page, "Catch the ferry")).toBeVisible();
-  await page.waitForTimeout(3000);
-  expect(await page.evaluate(() => window.rung)).toEqual([]);
-  await page.clock.fastForward("10:00");
-  await expect.poll(() => page.evaluate(() => window.rung.map(({ title }) => title))).toEqual(["Catch the ferry"]);
-  await page.evaluate(() => window.rung[0].onclick());
-  await expect(page).toHaveURL(/task.*id=/);
-});

@@ -1,11 +1,43 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import { App } from "../../App";
+import { system } from "../test/phone/notifications";
 
-test("the app starts, and every tab opens", async () => {
+const PATIENT = { timeout: 60_000 };
+
+const find = (role, name) => screen.findByRole(role, { name }, PATIENT);
+const press = async (role, name) => fireEvent.press(await find(role, name));
+
+test("the app starts, and every tab and module opens", async () => {
   render(<App />);
   for (const name of ["Notes", "Tasks", "Money", "More"]) {
-    fireEvent.press(await screen.findByRole("tab", { name }, { timeout: 60_000 }));
-    expect(await screen.findByRole("heading", { name })).toBeTruthy();
+    await press("tab", name);
+    expect(await find("heading", name)).toBeTruthy();
   }
+  for (const name of ["Mood", "Diary", "Files", "Invoices", "Settings"]) {
+    await press("button", new RegExp(`^${name}`));
+    expect(await find("heading", name)).toBeTruthy();
+    await press("button", "Back");
+  }
+});
+
+test("a typed task is stored, rings through the system, and is ticked from its notification", async () => {
+  render(<App />);
+  await press("tab", "Tasks");
+  await press("button", "New task");
+  fireEvent.changeText(await screen.findByLabelText("Title"), "Pay rent tomorrow 9am");
+  const reminder = await find("switch", /Remind/);
+  if (!reminder.props.accessibilityState.checked) fireEvent.press(reminder);
+  await press("button", "Save");
+  await waitFor(
+    () => expect([...system.scheduled.values()]).toMatchObject([{ content: { title: "Pay rent" } }]),
+    PATIENT
+  );
+
+  const [request] = system.scheduled.values();
+  await act(async () =>
+    system.listeners.forEach((notify) => notify({ actionIdentifier: "done", notification: { request } }))
+  );
+  expect(await screen.findByText("Marked as done.", {}, PATIENT)).toBeTruthy();
+  await waitFor(() => expect(system.scheduled.size).toBe(0), PATIENT);
 });

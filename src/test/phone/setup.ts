@@ -27,3 +27,4 @@ jest.mock("expo-localization", () => ({
   getCalendars: jest.fn(() => [{ firstWeekday: 1, timeZone: "America/New_York" }])
 }));
 jest.mock("expo-audio", () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
+jest.mock("expo-intent-launcher", () => ({ ActivityAction: {}, startActivityAsync: jest.fn() }));
