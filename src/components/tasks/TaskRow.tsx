@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useCallback, useRef } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import type { DragControls } from "../../hooks/tasks/useDragOrder";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
@@ -32,8 +32,15 @@ export const TaskRow = memo(function TaskRow({ task, onMenu, onSelect, selected,
   const swiped = useRef(false);
   const noteSwipe = useCallback((swiping: boolean) => void (swiped.current = swiping), []);
   const removeOne = useCallback((id: string) => remove([id]), [remove]);
+  // Likewise the hold that starts selecting ends in a click, which must not deselect the row.
+  const held = useRef(false);
   const facts = factsOf(task, context);
   const label = spokenLabel(task, facts);
+
+  function hold() {
+    held.current = Platform.OS === "web";
+    onSelect?.(task.id);
+  }
 
   if (selected !== undefined) {
     return (
@@ -41,7 +48,8 @@ export const TaskRow = memo(function TaskRow({ task, onMenu, onSelect, selected,
         role="checkbox"
         aria-label={`Select ${label}`}
         aria-checked={selected}
-        onPress={() => onSelect?.(task.id)}
+        onPressIn={() => (held.current = false)}
+        onPress={() => (held.current ? (held.current = false) : onSelect?.(task.id))}
         style={[styles.card, styles.selectable, selected && styles.selected]}
       >
         <SelectionMark selected={selected} />
@@ -57,7 +65,7 @@ export const TaskRow = memo(function TaskRow({ task, onMenu, onSelect, selected,
         <Touchable
           aria-label={label}
           onPress={() => swiped.current || navigation.navigate("Task", { id: task.id })}
-          onLongPress={onSelect && (() => onSelect(task.id))}
+          onLongPress={onSelect && hold}
           style={styles.main}
         >
           <TaskWords task={task} facts={facts} />
