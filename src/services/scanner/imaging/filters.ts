@@ -1,12 +1,13 @@
 import type { PageRecipe } from "../engine";
 import type { Breathe, Size } from "./device";
 import { cardCorners } from "./fringe";
-import { LUMA_SHIFT } from "./grid";
+import { PACKING } from "./grid";
 import type { Lighting } from "./lighting";
 
 /** Four numbers a cell: a gain for red, green and blue, and a level to take off. A filter is little more. */
 export type ToneMap = Size & { values: Float32Array; grainy: boolean };
 
+const { LUMA_SHIFT } = PACKING;
 /** Shares of the paper's brightness that become pure black and pure white. */
 const PICTURE = { black: 0.04, white: 0.98 };
 const CARD_TONES = { black: 0.12, white: 1.02 };

@@ -1,6 +1,7 @@
 import type { Size } from "./device";
-import { LUMA_SHIFT, type Grid } from "./grid";
+import { PACKING, type Grid } from "./grid";
 
+const { LUMA_SHIFT } = PACKING;
 /** Shares of the page's short side, and of the length of an edge. */
 const DEEPEST_SLIVER = 0.035;
 const SHORTEST_SLIVER = 0.08;

@@ -5,7 +5,8 @@ export type Grid = Size & { breathe: Breathe };
 
 export type Region = { cells: Int32Array; borderCells: number };
 
-export const LUMA_SHIFT = 21;
+/** Take it apart at the top of a file: Metro turns each use of an import into a call, too slow for these loops. */
+export const PACKING = { LUMA_SHIFT: 21 };
 /** A crop often takes in a sliver of the desk, so this many cells count as the border. */
 const RIM = 5;
 

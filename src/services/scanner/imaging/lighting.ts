@@ -1,6 +1,6 @@
 import type { Breathe, Size } from "./device";
 import { findFringe } from "./fringe";
-import { closeDips, fillGaps, LUMA_SHIFT, packColor, percentile, spread, type Grid } from "./grid";
+import { closeDips, fillGaps, PACKING, packColor, percentile, spread, type Grid } from "./grid";
 import { findPaper, smoothCells } from "./paper";
 import type { Outline } from "./perspective";
 import type { Photo } from "./photo";
@@ -29,6 +29,7 @@ export type Lighting = Size & {
   shadowEdges: ShadowEdge[];
 };
 
+const { LUMA_SHIFT } = PACKING;
 const CELLS = 64_000;
 const MIN_SIDE = 16;
 /** Strokes up to twice this many cells wide count as text. */

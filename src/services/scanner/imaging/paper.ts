@@ -1,9 +1,10 @@
 // Tells paper, lit or in shadow, from what is printed on it: pictures, banners and tinted boxes.
-import { channelsOf, closeDips, LUMA_SHIFT, regionsOf, type Grid, type Region } from "./grid";
+import { channelsOf, closeDips, PACKING, regionsOf, type Grid, type Region } from "./grid";
 import { findPictures, SHADOW, type Relief, type Tone } from "./pictures";
 
 type Area = Region & Tone;
 
+const { LUMA_SHIFT } = PACKING;
 /** Shares of the page. */
 const LEAST_PAPER = 0.12;
 const SMALLEST_LIT_AREA = 0.05;

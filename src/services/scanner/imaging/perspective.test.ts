@@ -44,3 +44,13 @@ test("near misses become A4, Letter or a card exactly, and a whole image is neve
   expect(aspectOf(cornersOf(1.5, 0.3, 0.1, 0.78), "idCard")).toBeCloseTo(85.6 / 54, 5);
   expect(aspectOf(null)).toBe(0.75);
 });
+
+test("corners that no rectangle could have are not stretched out of all shape", () => {
+  const lopsided = [
+    [0.15, 0.4],
+    [0.9, 0.1],
+    [0.95, 0.95],
+    [0.15, 0.45]
+  ];
+  expect(aspectOf(lopsided)).toBeLessThan(3);
+});

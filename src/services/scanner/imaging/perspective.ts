@@ -18,6 +18,8 @@ const WHOLE: Quad = [
 ];
 /** A phone's main camera, 27 mm equivalent, as a share of the photo's long side. */
 const USUAL_FOCAL_LENGTH = 0.78;
+/** What a tilt of 55 degrees takes. Corners that ask for more are not those of a rectangle. */
+const MAX_STRETCH = 1.75;
 const SHEET_TOLERANCE = 0.035;
 const CARD_TOLERANCE = 0.1;
 /** A share of the short side. The outermost pixels of a page are part desk, and would frame it with a dark line. */
@@ -32,7 +34,9 @@ export function outlineOf(photo: Size, recipe: Pick<PageRecipe, "corners" | "qua
   const side = (from: number, to: number) => Math.hypot(quad[to]![0] - quad[from]![0], quad[to]![1] - quad[from]![1]);
   const seen = { width: (side(0, 1) + side(3, 2)) / 2, height: (side(0, 3) + side(1, 2)) / 2 };
   if (!recipe.corners) return { quad, size: seen, cropped: false };
-  const aspect = snapped(trueAspect(quad, photo), recipe.docType === "idCard");
+  const seenAspect = seen.width / seen.height;
+  const stretch = Math.min(MAX_STRETCH, Math.max(1 / MAX_STRETCH, trueAspect(quad, photo) / seenAspect));
+  const aspect = snapped(seenAspect * stretch, recipe.docType === "idCard");
   // Foreshortening only ever squeezes, so the less squeezed direction sets the size.
   const height = Math.max(seen.height, seen.width / aspect);
   return { quad: trimmed(quad, aspect), size: { width: height * aspect, height }, cropped: true };

@@ -1,5 +1,5 @@
 // A picture with a pale or blurred edge runs into the paper around it. These are the signs that give it away.
-import { closeDips, LUMA_SHIFT, regionsOf, spread, type Grid } from "./grid";
+import { closeDips, PACKING, regionsOf, spread, type Grid } from "./grid";
 
 /** Tints are natural logarithms of channel ratios. */
 export type Tone = { luma: number; warmth: number; greenness: number };
@@ -10,6 +10,7 @@ export type Relief = { ground: Int32Array; brim: Uint8Array; smooth: Uint8Array 
 /** A shadow is lit by the sky or a wall, so its tint may differ this much from the lit paper's. */
 export const SHADOW = { darkest: 0.2, warmth: 0.42, greenness: 0.12 };
 
+const { LUMA_SHIFT } = PACKING;
 const DEEPEST_CREASE = 0.76;
 const PALEST_BOX = 0.9;
 const BOX_REACH = 13;

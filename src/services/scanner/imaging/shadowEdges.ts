@@ -2,12 +2,13 @@
 // print there. Along the edge, though, the light is constant, so each pixel can find its own paper in that direction.
 import type { Pixels } from "../../../types/geometry";
 import type { Breathe } from "./device";
-import { LUMA_SHIFT, spread, type Grid } from "./grid";
+import { PACKING, spread, type Grid } from "./grid";
 import type { Lighting } from "./lighting";
 
 /** A cell that a hard shadow's edge runs through, and that edge's direction. */
 export type ShadowEdge = { x: number; y: number; alongX: number; alongY: number };
 
+const { LUMA_SHIFT } = PACKING;
 const HARD_STEP = 1.15;
 /** In cells: far enough to get off a stroke that runs the same way as the edge. */
 const SEARCH_STEPS = [0.4, 0.9, 1.5, 2.3, 3.2, 4.2, 5.4];
