@@ -3,6 +3,8 @@ import { saveBudget } from "../src/services/money/budgetChanges";
 import { addEntry } from "../src/services/money/entryChanges";
 import { blankEntry } from "../src/services/money/entryInput";
 import { withNewFiles } from "../src/services/storage/newFiles";
+import { AMERICAN_RECEIPT, receiptPhoto } from "../src/test/receipts";
+import { savedScanOf } from "../src/test/scans";
 import { openSeeded } from "./support/seed";
 import { button, expect, field, openApp, test, text } from "./support/test";
 
@@ -175,6 +177,20 @@ test("changing the currency relabels nothing and adds no two currencies together
   for (const amount of ["¥1,500", "$12.50"]) await expect(text(page, amount)).toHaveCount(2);
   await button(page, /^Home.*\$12/).click();
   await expect(field(page, "Amount (USD)")).toHaveValue("12.50");
+});
+
+test("a scanned receipt attached to an empty form offers its details once it is read", async ({ page }) => {
+  test.slow();
+  await openSeeded(page, "/money/entry", async (core) =>
+    savedScanOf(core, [await receiptPhoto(AMERICAN_RECEIPT)], { name: "Till slip", docType: "receipt" })
+  );
+  await field(page, "Note").fill("Picnic");
+  await button(page, "Attach a receipt").click();
+  await button(page, /^Till slip/).click();
+  await button(page, "Use these details").click({ timeout: 150_000 });
+  await expect(field(page, "Amount (USD)")).toHaveValue("22.23");
+  await expect(field(page, "Note")).toHaveValue("Picnic");
+  await expect(button(page, "Date: Mar 4, 2026")).toBeVisible();
 });
 
 test.describe("in German", () => {
