@@ -52,7 +52,7 @@ test("a scan is found by a word printed on it, and its text is copied and in its
 test("a receipt's details become a file name and an expense", async ({ page }) => {
   await page.clock.setSystemTime("2026-03-05T10:00");
   await openScan(page, await receiptPhoto(AMERICAN_RECEIPT), { docType: "receipt" });
-  await button(page, /^Rename to/).click(READING);
+  await button(page, "Use as the file name").click(READING);
   await button(page, "Save").click();
   await expect(heading(page, "MAPLE STREET MARKET 2026-03-04 22.23")).toBeVisible();
 

@@ -47,7 +47,7 @@ export function ReceiptCard({ scan: { file, receipt, entryId } }: { scan: ScanTe
         <Button icon="wallet-outline" label="Add as expense" onPress={addExpense} />
       )}
       {name && name !== file.name && (
-        <Button variant="plain" label={`Rename to “${name}”`} onPress={() => offerName(name)} />
+        <Button variant="plain" label="Use as the file name" onPress={() => offerName(name)} />
       )}
     </Section>
   );
