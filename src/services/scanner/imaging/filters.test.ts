@@ -76,6 +76,12 @@ test.each(["color", "bw"])("%s keeps white print on a dark page", async (filter)
   expect(luma(at(60, 90, 50, 4))).toBeLessThan(100);
 });
 
+test("a photograph with a plain sky is not bleached", async () => {
+  const decorate = (fill) => fill("#305028", 0, 120, 210, 177);
+  const at = await scan({ askew: false, paper: "#a8c0e0", lines: [], decorate });
+  expect(at(100, 50)[2] - at(100, 50)[0]).toBeGreaterThan(30);
+});
+
 test("an ID card keeps its tint and a pale portrait", async () => {
   const decorate = (fill) => fill("#c8a898", 8, 16, 22, 28);
   const at = await scan({ kind: "card", paper: "#e0c8d0", decorate }, { docType: "idCard" }, [85.6, 54]);

@@ -42,7 +42,8 @@ export async function measureLighting(photo: Photo, outline: Outline, breathe: B
   const { colors, darkest } = await sampleCells(photo, outline, grid);
   const bare = await closeDips(grid, colors, STROKE_REACH);
   const relief = { ground: bare, brim: await spillLevels(grid, bare), smooth: await smoothCells(grid, bare) };
-  const paper = await findPaper(grid, relief);
+  const found = await findPaper(grid, relief);
+  const paper = found && !isScenery(found, bare, darkest) ? found : null;
   const ground = await erringDark(grid, bare, relief.smooth);
   const light = paper ? await fillGaps(grid, ground, paper) : evenLight(bare);
   return {
@@ -76,6 +77,17 @@ async function sampleCells(photo: Photo, outline: Outline, grid: Grid) {
     if ((y & 15) === 0) await grid.breathe();
   }
   return { colors, darkest };
+}
+
+/** A sky or a wall passes for paper, but it fills only part of the picture and has next to nothing written on it. */
+function isScenery(paper: Int32Array, bare: Int32Array, darkest: Int32Array) {
+  let [paperCells, printedCells] = [0, 0];
+  for (let cell = 0; cell < paper.length; cell++) {
+    if (!paper[cell]) continue;
+    paperCells++;
+    if (darkest[cell]! < (bare[cell]! >> LUMA_SHIFT) * 0.7) printedCells++;
+  }
+  return paperCells < paper.length * 0.5 && printedCells < paperCells * 0.06;
 }
 
 /** Cells are too coarse to follow a hard shadow's edge. Moving it a cell into the light keeps it from showing. */

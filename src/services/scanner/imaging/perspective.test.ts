@@ -45,12 +45,9 @@ test("near misses become A4, Letter or a card exactly, and a whole image is neve
   expect(aspectOf(null)).toBe(0.75);
 });
 
-test("corners that no rectangle could have are not stretched out of all shape", () => {
-  const lopsided = [
-    [0.15, 0.4],
-    [0.9, 0.1],
-    [0.95, 0.95],
-    [0.15, 0.45]
-  ];
-  expect(aspectOf(lopsided)).toBeLessThan(3);
+test.each([0, 1, 2, 3])("misplacing corner %i by a fifth of the page leaves a portrait page portrait", (index) => {
+  const corners = cornersOf(0.707, 0.2, 0.05, 0.78);
+  corners[index][1] += (index < 2 ? 1 : -1) * 0.125;
+  expect(aspectOf(corners)).toBeGreaterThan(0.6);
+  expect(aspectOf(corners)).toBeLessThan(0.95);
 });

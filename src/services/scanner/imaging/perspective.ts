@@ -18,8 +18,9 @@ const WHOLE: Quad = [
 ];
 /** A phone's main camera, 27 mm equivalent, as a share of the photo's long side. */
 const USUAL_FOCAL_LENGTH = 0.78;
-/** What a tilt of 55 degrees takes. Corners that ask for more are not those of a rectangle. */
-const MAX_STRETCH = 1.75;
+/** What a tilt of 50 degrees takes. */
+const MAX_STRETCH = 1.55;
+const DOUBTFUL_COST = 14;
 const SHEET_TOLERANCE = 0.035;
 const CARD_TOLERANCE = 0.1;
 /** A share of the short side. The outermost pixels of a page are part desk, and would frame it with a dark line. */
@@ -35,7 +36,10 @@ export function outlineOf(photo: Size, recipe: Pick<PageRecipe, "corners" | "qua
   const seen = { width: (side(0, 1) + side(3, 2)) / 2, height: (side(0, 3) + side(1, 2)) / 2 };
   if (!recipe.corners) return { quad, size: seen, cropped: false };
   const seenAspect = seen.width / seen.height;
-  const stretch = Math.min(MAX_STRETCH, Math.max(1 / MAX_STRETCH, trueAspect(quad, photo) / seenAspect));
+  const { aspect: measured, cost } = trueAspect(quad, photo);
+  // The less the corners look like a rectangle's, as when one is misplaced, the less their perspective is believed.
+  const trust = 1 / (1 + (cost / DOUBTFUL_COST) ** 4);
+  const stretch = Math.min(MAX_STRETCH, Math.max(1 / MAX_STRETCH, measured / seenAspect)) ** trust;
   const aspect = snapped(seenAspect * stretch, recipe.docType === "idCard");
   // Foreshortening only ever squeezes, so the less squeezed direction sets the size.
   const height = Math.max(seen.height, seen.width / aspect);
@@ -75,7 +79,7 @@ function trueAspect(quad: Quad, photo: Size) {
     const cost = (cosine / 0.02) ** 2 + (step / 50 / 0.25) ** 2;
     if (cost < best.cost) best = { cost, aspect: across / down };
   }
-  return best.aspect;
+  return best;
 }
 
 function trimmed(quad: Quad, aspect: number) {
