@@ -48,7 +48,7 @@ export const TaskRow = memo(function TaskRow({ task, onMenu, onSelect, selected,
         role="checkbox"
         aria-label={`Select ${label}`}
         aria-checked={selected}
-        onPressIn={() => (held.current = false)}
+        onPointerDown={() => (held.current = false)}
         onPress={() => (held.current ? (held.current = false) : onSelect?.(task.id))}
         style={[styles.card, styles.selectable, selected && styles.selected]}
       >
