@@ -73,16 +73,33 @@ test.each([
 test("pdftotext gives a saved scan's words in reading order, where they are printed", async () => {
   const core = await openNodeCore();
   const id = await savedScanOf(core, [(await pagePhoto({ lines: LETTER, points: 24 })).bytes]);
-  const pdfText = async (...options) =>
-    execFileSync("pdftotext", [...options, join(core.folder, (await readScan(core, id)).file.uri), "-"], {
-      encoding: "utf8"
-    });
-  expect((await pdfText()).trim()).toBe("");
+  const poppler = async (tool, ...options) =>
+    execFileSync(tool, [
+      ...options,
+      join(core.folder, (await readScan(core, id)).file.uri),
+      ...(tool === "pdftotext" ? ["-"] : [])
+    ]);
+  expect(String(await poppler("pdftotext")).trim()).toBe("");
 
   await readWaitingPages(core, await nodeQueueTools(core));
-  expect((await pdfText()).trim().split(/\n+/)).toEqual(LETTER);
-  const [, left, top] = /xMin="([\d.]+)" yMin="([\d.]+)".*>Dear</.exec(await pdfText("-bbox"));
-  for (const points of [left, top]) expect(Math.abs((points * 25.4) / 72 - 22)).toBeLessThan(4);
+  expect(
+    String(await poppler("pdftotext"))
+      .trim()
+      .split(/\n+/)
+  ).toEqual(LETTER);
+
+  // At 72 dots an inch a pixel is a point, so the first word's box can be held against the ink.
+  const [left, top, right, bottom] = /xMin="(.*?)" yMin="(.*?)" xMax="(.*?)" yMax="(.*?)">Dear</
+    .exec(await poppler("pdftotext", "-bbox"))
+    .slice(1)
+    .map(Math.round);
+  async function inkIn(x, y, width, height) {
+    const picture = await poppler("pdftoppm", "-r", "72", "-gray", "-x", x, "-y", y, "-W", width, "-H", height);
+    return picture.subarray(-width * height).filter((grey) => grey < 100).length;
+  }
+  expect(await inkIn(left, top, right - left, bottom - top)).toBeGreaterThan(60);
+  expect(await inkIn(left - 15, top - 15, 15, bottom - top + 15)).toBe(0);
+  expect(await inkIn(left, top - 15, right - left, 15)).toBe(0);
 });
 
 test("columns of prose are read one after the other, and a table row by row", () => {
