@@ -23,7 +23,7 @@ export async function openSeeded(page: Page, path: string, fill: (core: NodeCore
 
 /** Runs SQL on the open app's database behind its back, to set up what no screen can. Reload afterwards. */
 export function runSql(page: Page, script: string) {
-  return page.evaluate((source) => window.runSql(source), script);
+  return page.waitForFunction(() => window.runSql).then(() => page.evaluate((source) => window.runSql(source), script));
 }
 
 async function copyRecords(page: Page, core: NodeCore) {
@@ -67,7 +67,8 @@ async function copyFiles(page: Page, core: NodeCore) {
 function exposeSqliteWorker() {
   const post = Worker.prototype.postMessage;
   Worker.prototype.postMessage = function (message, ...rest) {
-    if (message?.type === "open" && message.data?.databasePath) {
+    // The app's last step in opening its database.
+    if (message?.type === "exec" && message.data.source.startsWith("create temp table")) {
       window.runSql = (source) =>
         new Promise((resolve, reject) => {
           const id = `seed ${Math.random()}`;

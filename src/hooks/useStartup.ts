@@ -6,22 +6,22 @@ import { applyRestoredSettings } from "../services/backup/backupState";
 import type { Core } from "../services/core";
 import { changeSettings, loadSettings } from "./useSettings";
 
-let starting: Promise<Core> | undefined;
+let started: { drawable: Promise<Core>; opened: Promise<void> } | undefined;
 
+/** The first screen is drawn while the database is still opening; its queries wait their turn. */
 export function useStartup() {
-  const [state, setState] = useState<{ core?: Core; error?: unknown }>({});
+  const [core, setCore] = useState<Core>();
+  const [error, setError] = useState<unknown>();
   useEffect(() => {
-    starting ??= start();
-    starting.then(
-      (core) => setState({ core }),
-      (error: unknown) => setState({ error })
-    );
+    started ??= start();
+    started.drawable.then(setCore, setError);
+    started.opened.catch(setError);
   }, []);
-  return state;
+  return { core, error };
 }
 
-async function start() {
-  const [core] = await Promise.all([openDeviceCore(), loadSettings(), loadFonts()]);
-  await applyRestoredSettings(core, changeSettings);
-  return core;
+function start() {
+  const core = openDeviceCore();
+  const drawable = Promise.all([loadSettings(), loadFonts()]).then(() => core);
+  return { drawable, opened: drawable.then(() => applyRestoredSettings(core, changeSettings)) };
 }

@@ -23,7 +23,7 @@ beforeEach(() => {
 });
 
 async function startRecording(keep = attachRecording) {
-  const core = await openDeviceCore();
+  const core = openDeviceCore();
   const id = core.newId();
   const hook = renderHook(() => useVoiceRecorder((take) => keep(core, id, take)));
   await act(async () => void hook.result.current.start());

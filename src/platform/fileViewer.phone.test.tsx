@@ -29,7 +29,7 @@ jest.spyOn(File.prototype, "contentUri", "get").mockImplementation(function () {
 beforeEach(() => jest.clearAllMocks());
 
 async function imported(name, mime) {
-  const core = await openDeviceCore();
+  const core = openDeviceCore();
   const { ids } = await importFiles(core, [pickedFile(name, "bytes", mime)], { folderId: null, shrink: shrinkPicture });
   return { core, file: await getFile(core, ids[0]) };
 }

@@ -53,7 +53,7 @@ function systemDecoder(saveAsync) {
 }
 
 test("a HEIC goes through the system's decoder to a PDF, and leaves nothing in the cache", async () => {
-  const [core, engine] = [await openDeviceCore(), await startScanEngine()];
+  const [core, engine] = [openDeviceCore(), await startScanEngine()];
   const heic = inCache("IMG_1.HEIC", new Uint8Array(100));
   const converted = inCache("converted.jpg", (await pagePhoto({ width: 300, height: 400, lines: [] })).bytes);
   const { context, image } = systemDecoder(async () => ({ uri: converted.uri }));

@@ -1,11 +1,11 @@
 import { randomUUID } from "expo-crypto";
 
-import { openCore } from "../services/core";
+import { startCore } from "../services/core";
 import { claimStorage } from "./exclusiveUse";
 import { fileStore } from "./fileStore";
 import { openConnection } from "./sqlite";
 
-export async function openDeviceCore() {
-  await claimStorage();
-  return openCore(await openConnection(), { files: fileStore, now: () => new Date(), newId: () => randomUUID() });
+export function openDeviceCore() {
+  const connecting = claimStorage().then(openConnection);
+  return startCore(connecting, { files: fileStore, now: () => new Date(), newId: () => randomUUID() });
 }

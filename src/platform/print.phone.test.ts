@@ -18,7 +18,7 @@ test("an invoice is printed on the region's paper, kept in Files, and leaves not
     cached.write(Uint8Array.from([37, 80, 68, 70]));
     return { uri: cached.uri, numberOfPages: 2 };
   });
-  const core = await openDeviceCore();
+  const core = openDeviceCore();
   await saveSender(core, { name: "Studio", details: "" });
   const items = [{ desc: "Work", qty: "1", unit: "5" }];
   const id = await addInvoice(core, { ...blankInvoice("2027-01-06"), clientName: "Acme", items }, "GBP");

@@ -11,14 +11,23 @@ export type Core = Device & {
   holds: PathHolds;
 };
 
-export async function openCore(connection: Connection, device: Device): Promise<Core> {
-  try {
-    await migrate(connection);
-    const holds: PathHolds = new Set();
-    const db = createDatabase(connection, await watchReleasedFiles(connection, device.files, holds));
-    return { ...device, db, holds };
-  } catch (error) {
-    await connection.close().catch(() => {});
-    throw error;
-  }
+/** Usable at once: jobs wait for the database to open, and all fail if it cannot. */
+export function startCore(connecting: Promise<Connection>, device: Device): Core {
+  const holds: PathHolds = new Set();
+  const opening = connecting.then(async (connection) => {
+    try {
+      await migrate(connection);
+      return { connection, afterCommit: await watchReleasedFiles(connection, device.files, holds) };
+    } catch (error) {
+      await connection.close().catch(() => {});
+      throw error;
+    }
+  });
+  return { ...device, db: createDatabase(opening), holds };
+}
+
+export async function openCore(connection: Connection, device: Device) {
+  const core = startCore(Promise.resolve(connection), device);
+  await core.db.read(async () => {});
+  return core;
 }

@@ -43,7 +43,7 @@ test("Share hands over the PDF with no ad, and of two exports only the first is 
     cached.write(Uint8Array.from([1]));
     return { uri: cached.uri, numberOfPages: 1 };
   });
-  const core = await openDeviceCore();
+  const core = openDeviceCore();
   await saveSender(core, { name: "Studio", details: "" });
   const items = [{ desc: "Work", qty: "1", unit: "5" }];
   const id = await addInvoice(core, { ...blankInvoice("2027-01-06"), clientName: "Acme", items }, "USD");

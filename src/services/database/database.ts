@@ -24,20 +24,25 @@ export type Database = {
   close(): Promise<void>;
 };
 
-export function createDatabase(connection: Connection, afterCommit: (changed: Set<string>) => Promise<void>): Database {
+type Opened = { connection: Connection; afterCommit(changed: Set<string>): Promise<void> };
+
+export function createDatabase(opening: Promise<Opened>): Database {
   const listeners = new Set<(tables: ReadonlySet<string>) => void>();
   let tail: Promise<unknown> = Promise.resolve();
   let observe: (statement: string) => void = () => {};
-  const sql = sqlOver(connection, (statement) => observe(statement));
+  const ready = opening.then((opened) => ({
+    ...opened,
+    sql: sqlOver(opened.connection, (statement) => observe(statement))
+  }));
 
-  function enqueue<T>(job: () => PromiseLike<T>) {
-    const result = tail.then(job);
+  function enqueue<T>(job: (opened: Opened & { sql: Sql }) => PromiseLike<T>) {
+    const result = tail.then(() => ready).then(job);
     tail = result.catch(() => {});
     return result;
   }
 
   function write<T>(job: (sql: Sql) => PromiseLike<T>) {
-    return enqueue(async () => {
+    return enqueue(async ({ connection, afterCommit, sql }) => {
       const changed = new Set<string>();
       observe = (statement) => tablesChangedBy(statement).forEach((table) => changed.add(table));
       const result = await inTransaction(connection, () => job(sql));
@@ -50,7 +55,7 @@ export function createDatabase(connection: Connection, afterCommit: (changed: Se
   function view(traced?: Set<string>): Database {
     return {
       read: (job) =>
-        enqueue(() => {
+        enqueue(({ sql }) => {
           observe = (statement) => traced && tablesNamedIn(statement).forEach((table) => traced.add(table));
           return job(sql);
         }),
@@ -60,7 +65,7 @@ export function createDatabase(connection: Connection, afterCommit: (changed: Se
         return () => void listeners.delete(listener);
       },
       tracing: view,
-      close: () => enqueue(() => connection.close())
+      close: () => enqueue(({ connection }) => connection.close())
     };
   }
 
