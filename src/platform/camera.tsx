@@ -1,6 +1,6 @@
 import { Camera as permissions, CameraView } from "expo-camera";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
-import { AppState, StyleSheet } from "react-native";
+import { AppState, Platform, StyleSheet } from "react-native";
 
 import type { CameraPreviewProps } from "../types/camera";
 import { pickedFromUri } from "./filePicker";
@@ -25,7 +25,11 @@ export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const picture = await view.current?.takePictureAsync({ quality: 0.92 });
+      // Android would decode and encode the photo again just to turn it; the engine reads its orientation anyway.
+      const picture = await view.current?.takePictureAsync({
+        quality: 0.92,
+        skipProcessing: Platform.OS === "android"
+      });
       if (!picture) throw new Error("The camera gave no picture.");
       return pickedFromUri(picture.uri, "Camera photo", "image/jpeg");
     }

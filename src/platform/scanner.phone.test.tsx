@@ -23,7 +23,6 @@ jest.mock("expo-camera", () => {
     }
   };
 });
-jest.mock("expo-audio", () => require("../test/phone/audio"));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn(), getPendingResultAsync: jest.fn() }));
 
 // Skia is native. The real engine has its own tests, and runs under these screens in the browser.

@@ -19,7 +19,7 @@ const MAX_ZOOM = 8;
 const DOUBLE_TAP_ZOOM = 2.5;
 const BUTTON_ZOOM = 1.6;
 
-export const NUDGES: { label: string; icon: IconName; by: [number, number] }[] = [
+export const ARROWS: { label: string; icon: IconName; by: [number, number] }[] = [
   { label: "Move left", icon: "arrow-back", by: [-1, 0] },
   { label: "Move up", icon: "arrow-up", by: [0, -1] },
   { label: "Move down", icon: "arrow-down", by: [0, 1] },
@@ -98,7 +98,7 @@ function Lens({ path, shape, label, room }: Pick<Props, "path" | "shape" | "labe
       <Inline gap="xs" style={styles.bar}>
         <IconButton label="Zoom out" icon="remove" onPress={() => adjust(1 / BUTTON_ZOOM, 0, 0, 0, 0, true)} />
         <IconButton label="Zoom in" icon="add" onPress={() => adjust(BUTTON_ZOOM, 0, 0, 0, 0, true)} />
-        {NUDGES.map(({ by: [x, y], ...button }) => (
+        {ARROWS.map(({ by: [x, y], ...button }) => (
           <IconButton
             key={button.label}
             {...button}

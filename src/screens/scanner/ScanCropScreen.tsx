@@ -8,7 +8,7 @@ import { Page } from "../../components/Page";
 import { CornerEditor } from "../../components/scanner/CornerEditor";
 import type { Size } from "../../components/scanner/Measured";
 import { NoScan } from "../../components/scanner/NoScan";
-import { NUDGES } from "../../components/scanner/PageZoom";
+import { ARROWS } from "../../components/scanner/PageZoom";
 import { Tool } from "../../components/scanner/Tool";
 import { Text } from "../../components/Text";
 import { showNotice } from "../../hooks/feedback";
@@ -25,7 +25,7 @@ import { changePage } from "../../services/scanner/draftEdits";
 import { readDraft } from "../../services/scanner/drafts";
 import { space } from "../../theme/metrics";
 
-const NUDGE = 0.005;
+const ARROW_STEP = 0.005;
 
 export function ScanCropScreen({ navigation, route }: ScreenProps<"ScanCrop">) {
   const { draftId = "", pageId } = route.params ?? {};
@@ -94,21 +94,21 @@ function Crop({ page, sourceUri }: { page: DraftPage; sourceUri: string }) {
           )}
         </Stack>
       )}
-      <Inline gap="xs" style={styles.nudges}>
+      <Inline gap="xs" style={styles.arrows}>
         <Text
           variant="small"
           tone="muted"
           maxFontSizeMultiplier={1.3}
           style={[styles.hint, !selected && styles.centred]}
         >
-          {selected?.name ?? "Drag a corner or an edge, or tap one to nudge it."}
+          {selected?.name ?? "Drag a corner or an edge, or tap one to use arrows."}
         </Text>
         {selected &&
-          NUDGES.map(({ by: [x, y], ...button }) => (
+          ARROWS.map(({ by: [x, y], ...button }) => (
             <IconButton
               key={button.label}
               {...button}
-              onPress={() => form.change({ quad: moveHandle(quad, selected, [x * NUDGE, y * NUDGE]) })}
+              onPress={() => form.change({ quad: moveHandle(quad, selected, [x * ARROW_STEP, y * ARROW_STEP]) })}
             />
           ))}
       </Inline>
@@ -117,7 +117,7 @@ function Crop({ page, sourceUri }: { page: DraftPage; sourceUri: string }) {
 }
 
 const styles = StyleSheet.create({
-  nudges: { height: 56, paddingHorizontal: space.lg },
+  arrows: { height: 56, paddingHorizontal: space.lg },
   hint: { flex: 1 },
   centred: { textAlign: "center" },
   done: { flex: 1 }
