@@ -1,19 +1,84 @@
-import type { Point, Quad } from "../../../types/geometry";
+import type { Pixels, Quad } from "../../../types/geometry";
+import { createPacer } from "../../pacing";
+import { findEdge } from "./edges";
+import { areaOf, quadOf, sidesOf } from "./lines";
+import type { Breathe } from "./network";
+import { findOutline, findOutlineNear, type Outline } from "./outline";
 import type { PhotoSampler } from "./photoSampler";
 
 export type { PhotoSampler };
 
-/** The page's corners in fractions of the photo's width and height, or null to keep the photo whole. */
+const MIN_PHOTO_SIDE = 32;
+const MIN_CONFIDENCE = 0.15;
+/** An outline hazier than this gets a second look. */
+const CLEAR_HAZE = 0.07;
+const MAX_HAZE = 0.3;
+/** How far each pass looks to either side of an edge, as a share of the page's size. */
+const REACHES = [0.18, 0.06];
+/** The support at which a side counts as seen. */
+const SEEN = 0.5;
+/** Shares of the photo. A larger page leaves nothing worth cropping. */
+const MIN_AREA = 0.02;
+const MAX_AREA = 0.975;
+const MAX_OVERHANG = 0.15;
+
+/**
+ * The page's corners in fractions of the photo's width and height, or null to keep the photo whole. A corner that is out
+ * of frame lies outside 0 to 1, by at most 0.15. See docs/page-detection.md.
+ */
 export async function findPage(photo: PhotoSampler): Promise<Quad | null> {
-  const { data, width, height } = await photo.pixelsAt(128);
-  const levels = Array.from({ length: width * height }, (_, at) => data[at * 4 + 2]!);
-  const threshold = (Math.max(...levels) + levels.reduce((sum, level) => sum + level) / levels.length) / 2;
-  const paper = levels.flatMap((level, at): Point[] =>
-    level > threshold ? [[((at % width) + 0.5) / width, (Math.floor(at / width) + 0.5) / height]] : []
-  );
-  if (paper.length < levels.length / 20) return null;
-  const furthest = (dx: number, dy: number) =>
-    paper.reduce((best, point) => (point[0] * dx + point[1] * dy > best[0] * dx + best[1] * dy ? point : best));
-  const quad: Quad = [furthest(-1, -1), furthest(1, -1), furthest(1, 1), furthest(-1, 1)];
-  return quad.flat().some((value) => value < 0.01 || value > 0.99) ? null : quad;
+  const small = await photo.pixelsAt(256);
+  const large = await photo.pixelsAt(1024);
+  if (Math.min(large.width, large.height) < MIN_PHOTO_SIDE) return null;
+  const breathe = createPacer();
+
+  const first = await findOutline(small, large, breathe);
+  (globalThis as any).dbg = { outline: first && { ...first, quad: null } }; //DBG
+  if (!first || first.confidence < MIN_CONFIDENCE) return null;
+  const second = first.haze > CLEAR_HAZE ? await findOutlineNear(large, first.extent(), breathe) : null;
+  const outline = second && second.haze < first.haze ? second : first;
+  if (outline.haze > MAX_HAZE) return null;
+
+  const { quad, supports } = await fitToEdges(large, outline.quad, breathe);
+  const fr = (q: Quad) => q.map(([x, y]) => [x / large.width, y / large.height]); //DBG
+  (globalThis as any).dbg = {
+    outline: { ...first, quad: fr(outline.quad) },
+    passes: [{ quad: fr(quad), support: supports }, { support: [outline.haze, outline.confidence] }]
+  }; //DBG
+  if (supports.filter((support) => support >= SEEN).length < sidesNeeded(first)) return null;
+  return withinBounds(fromTopLeft(quad).map(([x, y]) => [x / large.width, y / large.height]) as Quad);
+}
+
+async function fitToEdges(photo: Pixels, guess: Quad, breathe: Breathe) {
+  let quad = guess;
+  const supports = [0, 0, 0, 0];
+  for (const reach of REACHES) {
+    const lines = [];
+    for (const [index, side] of sidesOf(quad).entries()) {
+      const { line, support } = await findEdge(photo, side, reach * Math.sqrt(areaOf(quad)), breathe);
+      lines.push(line);
+      supports[index]! += support / REACHES.length;
+    }
+    quad = quadOf(lines) ?? quad;
+  }
+  return { quad, supports };
+}
+
+/** The less the whole photo looks like a page on something, the more of the paper's edges must be seen. */
+function sidesNeeded({ confidence, haze }: Outline) {
+  if (confidence < 0.6 || haze > MAX_HAZE) return 4;
+  return confidence > 0.95 && haze <= CLEAR_HAZE ? 2 : 3;
+}
+
+/** Starts at the corner that turns the page the least when it is flattened. */
+function fromTopLeft(quad: Quad) {
+  const turns = quad.map((_, first) => [...quad.slice(first), ...quad.slice(0, first)] as Quad);
+  const rightward = ([a, b, c, d]: Quad) => Math.cos(Math.atan2(b[1] - a[1] + c[1] - d[1], b[0] - a[0] + c[0] - d[0]));
+  return turns.reduce((best, turned) => (rightward(turned) > rightward(best) ? turned : best));
+}
+
+function withinBounds(quad: Quad) {
+  if (quad.flat().some((value) => value < -MAX_OVERHANG || value > 1 + MAX_OVERHANG)) return null;
+  const inFrame = areaOf(quad.map((corner) => corner.map((value) => Math.min(1, Math.max(0, value)))) as Quad);
+  return inFrame >= MIN_AREA && inFrame <= MAX_AREA ? quad : null;
 }
