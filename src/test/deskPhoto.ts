@@ -1,4 +1,4 @@
-import { lengthOf, sidesOf, turn } from "../services/scanner/detect/lines";
+import { lengthOf, sidesOf } from "../services/scanner/detect/lines";
 import type { PhotoSampler } from "../services/scanner/detect/photoSampler";
 import type { Quad } from "../types/geometry";
 
@@ -16,7 +16,7 @@ function random(a: number, b: number) {
 }
 
 export function shaded(colour: Colour, light: number) {
-  return colour.map((level) => level * light) as Colour;
+  return [colour[0] * light, colour[1] * light, colour[2] * light] as Colour;
 }
 
 const isWithin = (x: number, y: number, margin: number) => Math.min(x, 1 - x, y, 1 - y) > margin;
@@ -45,10 +45,16 @@ export const desks = {
 
 /** A page lying on a desk, with a thin shadow round it. */
 export function lyingOn(desk: Paint, print: Paint, corners: Quad): Paint {
-  const sides = sidesOf(corners).map((side) => ({ side, length: lengthOf(side) }));
+  const [toTop, toRight, toBottom, toLeft] = sidesOf(corners).map((side) => {
+    const [[fromX, fromY], [toX, toY]] = side;
+    const length = lengthOf(side);
+    return (x: number, y: number) => ((toX - fromX) * (y - fromY) - (toY - fromY) * (x - fromX)) / length;
+  });
   return (x, y) => {
-    const depths = sides.map(({ side, length }) => turn(...side, [x, y]) / length);
-    const [top, right, bottom, left] = depths as [number, number, number, number];
+    const top = toTop!(x, y);
+    const right = toRight!(x, y);
+    const bottom = toBottom!(x, y);
+    const left = toLeft!(x, y);
     const depth = Math.min(top, right, bottom, left);
     if (depth < 0) return shaded(desk(x, y), depth > -0.003 ? 0.85 : 1);
     return print(left / (left + right), top / (top + bottom));
@@ -63,18 +69,18 @@ export function photoOfPaint(paint: Paint, width = 480, height = 640): PhotoSamp
     async pixelsAt(longSide) {
       const scale = Math.min(1, longSide / Math.max(width, height));
       const size = { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
-      const taps = Math.ceil(1 / scale);
-      const data = new Uint8Array(size.width * size.height * 4).fill(255);
+      const taps = scale < 1 ? 2 : 1;
+      const sums = new Float32Array(size.width * size.height * 4);
       for (let pixel = 0; pixel < size.width * size.height; pixel++) {
-        const total = [0, 0, 0];
         for (let tap = 0; tap < taps * taps; tap++) {
           const x = (pixel % size.width) + ((tap % taps) + 0.5) / taps;
           const y = Math.floor(pixel / size.width) + (Math.floor(tap / taps) + 0.5) / taps;
-          paint(x / size.width, y / size.height).forEach((level, channel) => (total[channel]! += level / taps ** 2));
+          const colour = paint(x / size.width, y / size.height);
+          for (let channel = 0; channel < 3; channel++) sums[pixel * 4 + channel]! += colour[channel]! / (taps * taps);
         }
-        data.set(total, pixel * 4);
+        sums[pixel * 4 + 3] = 255;
       }
-      return { data, ...size };
+      return { data: new Uint8Array(sums), ...size };
     }
   };
 }

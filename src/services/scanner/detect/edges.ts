@@ -19,9 +19,9 @@ const COLUMNS = 16;
 /** Keeps a stretch hidden by a thumb or a pen from ruling a line out. */
 const HIDDEN_CHANCE = 0.02;
 /** Cutting off print is the worst result, so a line deep inside the guess needs more evidence. */
-const INWARD_COST = +(process.env.I ?? 0.03);
+const INWARD_COST = 0.03;
 /** A crumpled edge is cropped this many times its waviness further in, which leaves less desk showing. */
-const WAVY_INSET = +(process.env.W ?? 1.5);
+const WAVY_INSET = 1.5;
 /** In rows: the spread that even a straight edge has. */
 const CRISP_SPREAD = 0.8;
 const BAND_ROWS = 3;

@@ -33,18 +33,15 @@ export async function findPage(photo: PhotoSampler): Promise<Quad | null> {
   const breathe = createPacer();
 
   const first = await findOutline(small, large, breathe);
-  (globalThis as any).dbg = { outline: first && { ...first, quad: null } }; //DBG
   if (!first || first.confidence < MIN_CONFIDENCE) return null;
   const second = first.haze > CLEAR_HAZE ? await findOutlineNear(large, first.extent(), breathe) : null;
   const outline = second && second.haze < first.haze ? second : first;
   if (outline.haze > MAX_HAZE) return null;
 
   const { quad, supports } = await fitToEdges(large, outline.quad, breathe);
-  const fr = (q: Quad) => q.map(([x, y]) => [x / large.width, y / large.height]); //DBG
   (globalThis as any).dbg = {
     outline: { ...first, quad: fr(outline.quad) },
     passes: [{ quad: fr(quad), support: supports }, { support: [outline.haze, outline.confidence] }]
-  }; //DBG
   if (supports.filter((support) => support >= SEEN).length < sidesNeeded(first)) return null;
   return withinBounds(fromTopLeft(quad).map(([x, y]) => [x / large.width, y / large.height]) as Quad);
 }

@@ -18,9 +18,9 @@ export type Outline = {
 
 const INPUT_SIZE = 128;
 const MASK_SIZE = INPUT_SIZE / 2;
-const CLOSE_UP_MARGIN = +(process.env.M ?? 0.12);
+const CLOSE_UP_MARGIN = 0.12;
 /** Added to the logits to take in what has about a one in eight chance of being page. */
-const LENIENCE = +(process.env.L ?? 2);
+const LENIENCE = 2;
 const CERTAIN_LOGIT = 7;
 
 /** Roughly where the page is, from a small copy of the photo, with corners in the pixels of `photo`. */
