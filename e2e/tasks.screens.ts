@@ -1,7 +1,7 @@
 import { completeTask } from "../src/services/tasks/completion";
 import { deleteTasks } from "../src/services/tasks/handling";
 import { inspect } from "./support/inspect";
-import { button, field, test } from "./support/test";
+import { button, expect, field, test, text } from "./support/test";
 import { openTasks, quickAdd, radio, row, rowAction, tabAction, TODAY } from "./tasks.support";
 
 test.use({ timezoneId: "UTC" });
@@ -80,6 +80,7 @@ test("The calendar, lists, deleted tasks and focus", async ({ page }) => {
     "tasks-focus": () => rowAction(page, "Pay rent", "Focus")
   })) {
     await open();
+    await expect(text(page, /^(January 2027|2 open tasks|Ready)$|days left/)).toBeVisible();
     await inspect(page, name);
     await button(page, "Back").click();
   }
