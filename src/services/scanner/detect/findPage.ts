@@ -39,9 +39,6 @@ export async function findPage(photo: PhotoSampler): Promise<Quad | null> {
   if (outline.haze > MAX_HAZE) return null;
 
   const { quad, supports } = await fitToEdges(large, outline.quad, breathe);
-  (globalThis as any).dbg = {
-    outline: { ...first, quad: fr(outline.quad) },
-    passes: [{ quad: fr(quad), support: supports }, { support: [outline.haze, outline.confidence] }]
   if (supports.filter((support) => support >= SEEN).length < sidesNeeded(first)) return null;
   return withinBounds(fromTopLeft(quad).map(([x, y]) => [x / large.width, y / large.height]) as Quad);
 }
