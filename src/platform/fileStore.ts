@@ -32,6 +32,9 @@ export function deleteIfPresent(entry: File | Directory) {
 }
 
 export function sinkInto(file: File): ByteSink {
+  // In a folder chosen on Android, a handle lasts only until the next garbage collection closes its descriptor.
+  if (file.uri.startsWith("content:"))
+    return { write: async (bytes) => file.write(bytes, { append: true }), close: async () => {} };
   if (!file.exists) file.create({ intermediates: true });
   const handle = file.open(FileMode.WriteOnly);
   return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };

@@ -43,3 +43,10 @@ test("a zip goes into the chosen folder, and a cancelled choice writes nothing",
   expect(await openZipDestination("folder", "other.zip")).toBeNull();
   expect(folder.list()).toEqual([]);
 });
+
+test("a zip is appended to a document in an Android folder without holding a handle", async () => {
+  const document = { uri: "content://documents/backup.zip", exists: true, write: jest.fn() };
+  Directory.pickDirectoryAsync = async () => ({ createFile: () => document });
+  await deliver("folder");
+  expect(document.write.mock.calls).toEqual([[expect.any(Uint8Array), { append: true }]]);
+});
