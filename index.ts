@@ -1,5 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import { App } from "./App";
+import { holdSplash } from "./src/platform/splash";
 
+holdSplash();
 registerRootComponent(App);

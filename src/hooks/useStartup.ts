@@ -2,6 +2,7 @@ import { useEffect, useState } from "react";
 
 import { loadFonts } from "../platform/fonts";
 import { openDeviceCore } from "../platform/openDeviceCore";
+import { hideSplash } from "../platform/splash";
 import { applyRestoredSettings } from "../services/backup/backupState";
 import type { Core } from "../services/core";
 import { changeSettings, loadSettings } from "./useSettings";
@@ -14,7 +15,7 @@ export function useStartup() {
   const [error, setError] = useState<unknown>();
   useEffect(() => {
     started ??= start();
-    started.drawable.then(setCore, setError);
+    void started.drawable.then(setCore, setError).finally(hideSplash);
     started.opened.catch(setError);
   }, []);
   return { core, error };

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { hide } from "expo-splash-screen";
 
 import { App } from "../../App";
 import { system } from "../test/phone/notifications";
@@ -8,8 +9,11 @@ const PATIENT = { timeout: 60_000 };
 const find = (role, name) => screen.findByRole(role, { name }, PATIENT);
 const press = async (role, name) => fireEvent.press(await find(role, name));
 
+jest.mock("expo-splash-screen", () => ({ hide: jest.fn() }));
+
 test("the app starts, and every tab and module opens", async () => {
   render(<App />);
+  expect(hide).not.toHaveBeenCalled();
   for (const name of ["Notes", "Tasks", "Money", "More"]) {
     await press("tab", name);
     expect(await find("heading", name)).toBeTruthy();
@@ -19,6 +23,7 @@ test("the app starts, and every tab and module opens", async () => {
     expect(await find("heading", name)).toBeTruthy();
     await press("button", "Back");
   }
+  expect(hide).toHaveBeenCalled();
 });
 
 test("a typed task is stored, rings through the system, and is ticked from its notification", async () => {

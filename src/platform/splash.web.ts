@@ -1,0 +1,3 @@
+export function holdSplash() {}
+
+export function hideSplash() {}
