@@ -7,7 +7,7 @@ import { Field } from "./Field";
 import { NoticeBar } from "./NoticeBar";
 import { Text } from "./Text";
 
-/** Draws what hooks/feedback asks for. It sits in the topmost sheet, because iOS presents only from there. */
+/** Draws what hooks/feedback asks for. It sits in the topmost sheet, which would otherwise cover it. */
 export function FeedbackLayer({ noticeAt }: { noticeAt: "top" | "bottom" }) {
   const { notice, question, textRequest } = useFeedback();
   return (

@@ -1,11 +1,11 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { createContext, useContext, type Ref } from "react";
-import { Platform, TextInput, View, type TextInputProps } from "react-native";
+import type { Ref } from "react";
+import { View, type TextInput, type TextInputProps } from "react-native";
 
 import { themedStyles, useColors } from "../hooks/useColors";
 import { fonts, radius, space } from "../theme/metrics";
 import { IconButton } from "./Button";
 import { Icon, type IconName } from "./Icon";
+import { KeyboardInput } from "./keyboard";
 import { Labelled, type LabelProps } from "./Labelled";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -15,8 +15,6 @@ type InputProps = Omit<TextInputProps, "onChange" | "value"> & {
   onChange(text: string): void;
   ref?: Ref<TextInput>;
 };
-
-export const InSheetContext = createContext(false);
 
 export function Field({ label, hideLabel, hint, error, style, ...props }: InputProps & LabelProps) {
   const styles = useStyles();
@@ -89,13 +87,8 @@ export function PickerField({
 function Input({ onChange, style, ...props }: InputProps) {
   const styles = useStyles();
   const colors = useColors();
-  // The sheet's own input lifts the sheet above the keyboard, but throws on blur in a browser.
-  const Base =
-    useContext(InSheetContext) && Platform.OS !== "web"
-      ? (BottomSheetTextInput as unknown as typeof TextInput)
-      : TextInput;
   return (
-    <Base
+    <KeyboardInput
       placeholderTextColor={colors.muted}
       keyboardAppearance={colors.scheme}
       {...props}

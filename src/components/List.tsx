@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { END_CLEARANCE, space } from "../theme/metrics";
 
@@ -28,6 +28,8 @@ export function List<Item extends { id: string }>({ items, renderItem, onMore, h
       // A row added at the top should be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // The keyboard hides a search's last rows. A browser would take any scroll for a drag.
+      keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
       contentContainerStyle={styles.content}
       {...props}
     />

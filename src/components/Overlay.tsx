@@ -1,9 +1,9 @@
 import { useEffect, useId, type PropsWithChildren, type ReactNode } from "react";
-import { Modal, Platform } from "react-native";
+import { Keyboard, Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { create } from "zustand";
 
-import { useIsLocked } from "../hooks/useAppLock";
+import { OverlayWindow } from "./OverlayWindow";
 
 type Props = PropsWithChildren<{ label: string; onClose(): void; feedback?: ReactNode }>;
 
@@ -17,26 +17,19 @@ export function Overlay({ label, onClose, feedback, children }: Props) {
   const isCovered = useOpenOverlays((open) => open.slice(0, -1).some((overlay) => overlay.id === id));
 
   useEffect(() => {
+    // The keyboard of a field underneath would cover this layer.
+    if (Platform.OS !== "web") Keyboard.dismiss();
     useOpenOverlays.setState((open) => [...open, { id, hostsFeedback }], true);
     return () => useOpenOverlays.setState((open) => open.filter((other) => other.id !== id), true);
   }, [id, hostsFeedback]);
 
   return (
-    <Modal
-      // A modal would be drawn above the app lock.
-      visible={!useIsLocked()}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={Platform.OS === "web" && isCovered}
-      onRequestClose={onClose}
-    >
+    <OverlayWindow label={label} isCovered={isCovered} onClose={onClose}>
       <GestureHandlerRootView>
         {children}
         {isHost && feedback}
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayWindow>
   );
 }
 

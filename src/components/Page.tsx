@@ -27,6 +27,8 @@ type Props = PropsWithChildren<{
 }>;
 
 const FOOTER_CLEARANCE = 96;
+// Not `enabled={false}`, which keeps the last padding if the footer goes while the keyboard is up.
+const NEVER_LIFTED = -10_000;
 
 /** The frame of every screen. One that is not a tab gets a back button. */
 export function Page({ title, eyebrow, subtitle, actions, toolbar, footer, floating, scroll = true, children }: Props) {
@@ -42,7 +44,7 @@ export function Page({ title, eyebrow, subtitle, actions, toolbar, footer, float
   };
   return (
     <View role="main" style={[styles.page, safeArea]}>
-      <KeyboardAvoidingView behavior="padding" enabled={Boolean(footer)} style={styles.column}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={footer ? 0 : NEVER_LIFTED} style={styles.column}>
         <Stack gap="sm" style={styles.top}>
           <Inline gap="xs">
             {!isTab && (

@@ -8,7 +8,7 @@ import { themedStyles } from "../hooks/useColors";
 import { MAX_CONTENT_WIDTH, radius, space } from "../theme/metrics";
 import { IconButton } from "./Button";
 import { FeedbackLayer } from "./FeedbackLayer";
-import { InSheetContext } from "./Field";
+import { SheetKeyboardRoom } from "./keyboard";
 import { Inline } from "./Layout";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
@@ -35,36 +35,38 @@ export function Sheet({ title, onClose, dirty = false, action, children }: Props
   return (
     <Overlay label={title} onClose={requestClose} feedback={<FeedbackLayer noticeAt="top" />}>
       <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.scrim} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        handleComponent={null}
-        backgroundComponent={null}
-        topInset={insets.top + space.xl}
-        enablePanDownToClose={!dirty}
-        enableOverDrag={false}
-        keyboardBlurBehavior="restore"
-        animationConfigs={{ duration: 180 }}
-        onClose={onClose}
-        containerStyle={[unscrollable, { marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }]}
-      >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          stickyHeaderIndices={[0]}
-          style={styles.surface}
-          contentContainerStyle={{ ...sheetContent, paddingBottom: insets.bottom + space.lg }}
+      <SheetKeyboardRoom>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={null}
+          backgroundComponent={null}
+          topInset={insets.top + space.xl}
+          enablePanDownToClose={!dirty}
+          enableOverDrag={false}
+          keyboardBlurBehavior="restore"
+          animationConfigs={{ duration: 180 }}
+          onClose={onClose}
+          containerStyle={[unscrollable, { marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }]}
         >
-          <Inline style={styles.header}>
-            <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.title}>
-              {title}
-            </Text>
-            {action}
-            <IconButton label="Close" icon="close" tone="muted" onPress={requestClose} />
-          </Inline>
-          <InSheetContext value>{children}</InSheetContext>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={[0]}
+            style={styles.surface}
+            contentContainerStyle={{ ...sheetContent, paddingBottom: insets.bottom + space.lg }}
+          >
+            <Inline style={styles.header}>
+              <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.title}>
+                {title}
+              </Text>
+              {action}
+              <IconButton label="Close" icon="close" tone="muted" onPress={requestClose} />
+            </Inline>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </SheetKeyboardRoom>
     </Overlay>
   );
 }

@@ -1,8 +1,8 @@
 // A browser keeps the focused field in view by itself.
 import { ScrollView, type ScrollViewProps } from "react-native";
 
-export { Fragment as KeyboardProvider } from "react";
-export { KeyboardAvoidingView } from "react-native";
+export { Fragment as KeyboardProvider, Fragment as SheetKeyboardRoom } from "react";
+export { KeyboardAvoidingView, TextInput as KeyboardInput } from "react-native";
 
 /** Focusable, so that a page of plain text can be scrolled with the keys. */
 export function KeyboardAwareScrollView(props: ScrollViewProps) {

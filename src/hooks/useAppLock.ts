@@ -7,11 +7,17 @@ import { locksAfter, mayEnable, mayEnter } from "../services/lock/appLock";
 import { attempt } from "./feedback";
 import { changeSettings, useSettings } from "./useSettings";
 
-const useEntry = create(() => ({ admitted: false, away: false }));
+const useEntry = create(() => ({ admitted: false, away: false, inactive: false }));
 
 export function useIsLocked() {
   const enabled = useSettings((settings) => settings.appLock);
   return !useEntry((entry) => entry.admitted) && enabled;
+}
+
+/** Also true in the app switcher, whose blur on iOS covers the screens but not the sheets above them. */
+export function useIsConcealed() {
+  const enabled = useSettings((settings) => settings.appLock);
+  return useEntry((entry) => !entry.admitted || entry.inactive) && enabled;
 }
 
 /** A tap on a notification can be reported before the return to the app is, so this waits for that too. */
@@ -46,6 +52,7 @@ export function useRelocking() {
     void attempt(() => deviceLock.hidePreview(true));
     let leftAt: number | null = null;
     const subscription = AppState.addEventListener("change", (state) => {
+      useEntry.setState({ inactive: state !== "active" });
       if (state === "background") {
         leftAt ??= Date.now();
         useEntry.setState({ away: true });
@@ -56,6 +63,7 @@ export function useRelocking() {
     });
     return () => {
       subscription.remove();
+      useEntry.setState({ inactive: false });
       void attempt(() => deviceLock.hidePreview(false));
     };
   }, [enabled]);

@@ -3,10 +3,11 @@ import { File } from "expo-file-system";
 
 import type { PickedFile } from "../services/storage/fileStore";
 import { deleteIfPresent, sourceFrom } from "./fileStore";
+import { inSystemSheet } from "./systemSheet";
 
 /** Empty when the user cancels. Release each file when done with it. */
 export async function pickFiles(options: { multiple: boolean }): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync(options);
+  const { assets } = await inSystemSheet(() => getDocumentAsync(options));
   return (assets ?? []).map(({ uri, name, mimeType }) => pickedFromUri(uri, name, mimeType));
 }
 

@@ -2,16 +2,19 @@ import { getPendingResultAsync, launchImageLibraryAsync, type ImagePickerAsset }
 
 import type { PickedFile } from "../services/storage/fileStore";
 import { pickedFromUri } from "./filePicker";
+import { inSystemSheet } from "./systemSheet";
 
 /** In the order picked, and empty when the user cancels. The system's picker needs no permission. */
 export async function pickPhotos(limit: number): Promise<PickedFile[]> {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: ["images"],
-    allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
-    orderedSelection: true,
-    shouldDownloadFromNetwork: true
-  });
+  const { assets } = await inSystemSheet(() =>
+    launchImageLibraryAsync({
+      mediaTypes: ["images"],
+      allowsMultipleSelection: limit > 1,
+      selectionLimit: limit,
+      orderedSelection: true,
+      shouldDownloadFromNetwork: true
+    })
+  );
   return (assets ?? []).map(pickedFromAsset);
 }
 

@@ -42,3 +42,8 @@ test("a shared file carries the user's name, made safe, and its copy is cleared"
   clearSharedCopies();
   expect(copy.exists).toBe(false);
 });
+
+test("a name with brackets is shared under an address that Android can parse", async () => {
+  await shareFile({ name: "Plan [v2]^", mime: "text/csv", extension: "csv", bytes });
+  expect(shareAsync.mock.lastCall[0]).toMatch(/\/Plan%20%5Bv2%5D%5E\.csv$/);
+});

@@ -1,9 +1,9 @@
 import { Directory, File } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
 
 import type { Destination } from "../services/storage/outgoing";
 import { deleteIfPresent, sinkInto } from "./fileStore";
-import { clearSharedCopies, sharedFolder } from "./sharing";
+import { clearSharedCopies, sharedFolder, showShareSheet } from "./sharing";
+import { inSystemSheet } from "./systemSheet";
 
 export type Way = "folder" | "share" | "download";
 
@@ -17,13 +17,13 @@ export async function openZipDestination(way: Way, name: string): Promise<Destin
   if (!file) return null;
   return {
     ...sinkInto(file),
-    deliver: async () => void (way === "share" && (await shareAsync(file.uri, { mimeType: ZIP, dialogTitle: name }))),
+    deliver: async () => void (way === "share" && (await showShareSheet(file, { name, mime: ZIP }))),
     discard: async () => deleteIfPresent(file)
   };
 }
 
 function chooseFolder() {
-  return Directory.pickDirectoryAsync().catch((error: Error) => {
+  return inSystemSheet(() => Directory.pickDirectoryAsync()).catch((error: Error) => {
     if (!/cancel/i.test(error.message)) throw error;
     return null;
   });
