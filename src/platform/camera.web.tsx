@@ -40,9 +40,13 @@ export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (!video.current) throw new Error("The camera gave no picture.");
-      const canvas = new OffscreenCanvas(video.current.videoWidth, video.current.videoHeight);
+      const { videoWidth: width, videoHeight: height } = video.current;
+      const canvas = Object.assign(document.createElement("canvas"), { width, height });
       canvas.getContext("2d")?.drawImage(video.current, 0, 0);
-      return pickedFromBlob(await canvas.convertToBlob({ type: "image/jpeg", quality: 0.92 }), "Camera photo");
+      // toBlob waits for idle time, and there is none while earlier pages are being prepared.
+      const jpeg = atob(canvas.toDataURL("image/jpeg", 0.92).split(",")[1] ?? "");
+      const bytes = new Uint8Array(jpeg.length).map((_, index) => jpeg.charCodeAt(index));
+      return pickedFromBlob(new Blob([bytes], { type: "image/jpeg" }), "Camera photo");
     }
   }));
 
