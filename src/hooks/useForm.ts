@@ -35,8 +35,7 @@ export function useForm<Values>(initial: Values, draft?: Values | null) {
       setErrors({});
       return true;
     } catch (error) {
-      if (error instanceof InputError) setErrors(error.fields);
-      else reportError(error);
+      setErrors(fieldErrorsOf(error));
       return false;
     } finally {
       submitting.current = false;
@@ -60,6 +59,13 @@ export function useForm<Values>(initial: Values, draft?: Values | null) {
       return { value: values[key], onChange, error: errors[key] };
     }
   };
+}
+
+/** The messages that belong beside fields. Any other failure is reported to the user instead. */
+export function fieldErrorsOf(error: unknown) {
+  if (error instanceof InputError) return error.fields;
+  reportError(error);
+  return {};
 }
 
 /** Asks before a screen is left with unsaved changes. */

@@ -3,10 +3,10 @@ import { basename } from "node:path";
 import { createScanEngine } from "../services/scanner/imaging/createScanEngine";
 import type { Graphics } from "../services/scanner/imaging/device";
 import { decodeWithSkia } from "../services/scanner/imaging/skia";
-import { sourceOf } from "../services/storage/bytes";
 import type { PickedFile } from "../services/storage/fileStore";
 import { nodeSource } from "./nodeCore";
 import { nodeSkia } from "./nodeSkia";
+import { pickedFile } from "./pickedFile";
 
 /** The phones' engine, decoder included, on Skia's WebAssembly build. */
 export async function nodeScanEngine() {
@@ -19,7 +19,7 @@ export async function nodeGraphics(): Promise<Graphics> {
 }
 
 export function pickedFromBytes(bytes: Uint8Array, name = "photo.jpg"): PickedFile {
-  return { ...sourceOf(bytes), name, mime: "image/jpeg", uri: name, release: async () => {} };
+  return pickedFile(name, bytes, "image/jpeg");
 }
 
 export async function pickedFromPath(path: string): Promise<PickedFile> {

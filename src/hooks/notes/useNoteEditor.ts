@@ -1,12 +1,11 @@
 import { useEffect, useRef, useState } from "react";
 import { AppState } from "react-native";
 
-import { InputError } from "../../services/errors";
 import { attachRecording, deleteNote, EmptyNoteError, saveNote } from "../../services/notes/noteChanges";
 import type { NoteInput } from "../../services/notes/noteInput";
 import type { Take } from "../../services/notes/recording";
-import { reportError } from "../feedback";
 import { useCore } from "../useCore";
+import { fieldErrorsOf } from "../useForm";
 
 export type NoteEditing = ReturnType<typeof useNoteEditor>;
 
@@ -38,8 +37,7 @@ export function useNoteEditor({ id, initial, isNew }: Options) {
       setErrors({});
       return true;
     } catch (error) {
-      if (error instanceof InputError) setErrors(error.fields);
-      else reportError(error);
+      setErrors(fieldErrorsOf(error));
       return false;
     }
   }

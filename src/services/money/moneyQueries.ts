@@ -36,11 +36,8 @@ export function monthTotals(core: Core, filter: MonthFilter) {
 
 export function monthOfEntries(core: Core, filter: MonthFilter, limit: number) {
   return core.db.read(async (sql) => {
-    const totals = await totalsOf(sql, filter);
     return {
-      month: filter.month,
-      totals,
-      earlier: await budgetToOffer(sql, filter, totals),
+      ...(await overviewOf(sql, filter)),
       entries: await entriesIn(sql, filter.month, limit)
     };
   });
@@ -48,11 +45,8 @@ export function monthOfEntries(core: Core, filter: MonthFilter, limit: number) {
 
 export function monthOfBudgets(core: Core, filter: MonthFilter) {
   return core.db.read(async (sql) => {
-    const totals = await totalsOf(sql, filter);
     return {
-      month: filter.month,
-      totals,
-      earlier: await budgetToOffer(sql, filter, totals),
+      ...(await overviewOf(sql, filter)),
       categories: await categoriesInOrder(sql),
       limits: await sql
         .select({
@@ -86,6 +80,11 @@ export function categoriesInOrder(sql: Sql) {
 }
 
 /** One for each currency that the month uses, with the chosen one first. An unused month has the chosen one alone. */
+async function overviewOf(sql: Sql, filter: MonthFilter) {
+  const totals = await totalsOf(sql, filter);
+  return { month: filter.month, totals, earlier: await budgetToOffer(sql, filter, totals) };
+}
+
 async function totalsOf(sql: Sql, { month, currency: chosen }: MonthFilter) {
   const { currency, kind, categoryId, amountMinor } = moneyEntries;
   const sums = await sql
