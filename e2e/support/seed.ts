@@ -67,8 +67,8 @@ async function copyFiles(page: Page, core: NodeCore) {
 function exposeSqliteWorker() {
   const post = Worker.prototype.postMessage;
   Worker.prototype.postMessage = function (message, ...rest) {
-    // The app's last step in opening its database.
-    if (message?.type === "exec" && message.data.source.startsWith("create temp table")) {
+    // The app's first query of its own comes once the database is open and migrated.
+    if (message?.type === "prepare" && message.data.source.startsWith("select")) {
       window.runSql = (source) =>
         new Promise((resolve, reject) => {
           const id = `seed ${Math.random()}`;

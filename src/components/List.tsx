@@ -14,6 +14,9 @@ type Props<Item> = Omit<FlashListProps<Item>, "data" | "renderItem"> & {
   ref?: Ref<FlashListRef<Item>>;
 };
 
+// About a screenful in one pass. The default of two rows, then four, then eight measures the page each time.
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
+
 /** Draws only the rows in view. Use it in a `Page` with `scroll={false}`. */
 export function List<Item extends { id: string }>({ items, renderItem, onMore, header, empty, ...props }: Props<Item>) {
   return (
@@ -23,6 +26,8 @@ export function List<Item extends { id: string }>({ items, renderItem, onMore, h
       renderItem={({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>}
       onEndReached={() => onMore?.(items.length)}
       onEndReachedThreshold={2}
+      drawDistance={250}
+      overrideProps={FIRST_DRAW}
       ListHeaderComponent={header && <View style={styles.cell}>{header}</View>}
       ListEmptyComponent={empty}
       // A row added at the top should be seen, not scrolled past.

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 
 import { loadFonts } from "../platform/fonts";
 import { openDeviceCore } from "../platform/openDeviceCore";
@@ -14,11 +14,19 @@ export function useStartup() {
   const [core, setCore] = useState<Core>();
   const [error, setError] = useState<unknown>();
   useEffect(() => {
-    started ??= start();
-    void started.drawable.then(setCore, setError).finally(hideSplash);
-    started.opened.catch(setError);
+    const { drawable, opened } = beginStartup();
+    // A transition draws in slices, between which the database's thread gets its messages.
+    drawable.then((ready) => startTransition(() => setCore(ready)), setError);
+    opened.catch(setError);
   }, []);
+  useEffect(() => {
+    if (core || error) void hideSplash();
+  }, [core, error]);
   return { core, error };
+}
+
+export function beginStartup() {
+  return (started ??= start());
 }
 
 function start() {

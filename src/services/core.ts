@@ -17,7 +17,7 @@ export function startCore(connecting: Promise<Connection>, device: Device): Core
   const opening = connecting.then(async (connection) => {
     try {
       await migrate(connection);
-      return { connection, afterCommit: await watchReleasedFiles(connection, device.files, holds) };
+      return { connection, ...watchReleasedFiles(connection, device.files, holds) };
     } catch (error) {
       await connection.close().catch(() => {});
       throw error;

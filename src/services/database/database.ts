@@ -24,7 +24,11 @@ export type Database = {
   close(): Promise<void>;
 };
 
-type Opened = { connection: Connection; afterCommit(changed: Set<string>): Promise<void> };
+type Opened = {
+  connection: Connection;
+  beforeWrite(): Promise<void>;
+  afterCommit(changed: Set<string>): Promise<void>;
+};
 
 export function createDatabase(opening: Promise<Opened>): Database {
   const listeners = new Set<(tables: ReadonlySet<string>) => void>();
@@ -42,7 +46,8 @@ export function createDatabase(opening: Promise<Opened>): Database {
   }
 
   function write<T>(job: (sql: Sql) => PromiseLike<T>) {
-    return enqueue(async ({ connection, afterCommit, sql }) => {
+    return enqueue(async ({ connection, beforeWrite, afterCommit, sql }) => {
+      await beforeWrite();
       const changed = new Set<string>();
       observe = (statement) => tablesChangedBy(statement).forEach((table) => changed.add(table));
       const result = await inTransaction(connection, () => job(sql));

@@ -14,7 +14,7 @@ export async function migrate(connection: Connection, migrations: string[][] = r
   // A rollback journal, not WAL: a write-ahead log would keep deleted text.
   await connection.execute(
     "pragma page_size = 16384; pragma secure_delete = on; pragma journal_mode = truncate; pragma synchronous = full;" +
-      "pragma temp_store = memory; pragma cache_size = -32000"
+      "pragma temp_store = memory; pragma cache_size = -32000; pragma foreign_keys = on"
   );
   if (version < migrations.length) {
     // Rebuilding a table with foreign keys on would delete the rows that point at it.
@@ -24,6 +24,6 @@ export async function migrate(connection: Connection, migrations: string[][] = r
       if (version === 0) await addFirstRecords(sqlOver(connection));
       await connection.execute(`pragma user_version = ${migrations.length}`);
     });
+    await connection.execute("pragma foreign_keys = on");
   }
-  await connection.execute("pragma foreign_keys = on");
 }

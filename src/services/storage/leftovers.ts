@@ -28,20 +28,27 @@ export async function sweepLeftovers(core: Core) {
 
 /**
  * Makes deleting or replacing a path in any record delete its file, once no other record holds it.
- * Gives the step to run after each commit.
+ * Gives the steps to run around each write.
  */
-export async function watchReleasedFiles(connection: Connection, files: FileStore, holds: PathHolds) {
+export function watchReleasedFiles(connection: Connection, files: FileStore, holds: PathHolds) {
   const triggers = pathColumns.flatMap(({ table, column }) =>
     ["delete", `update of ${column}`].map(
       (event, index) =>
-        `create temp trigger release_${table}_${column}_${index} after ${event} on ${table} ` +
+        `create temp trigger if not exists release_${table}_${column}_${index} after ${event} on ${table} ` +
         `when old.${column} is not null begin insert into released_paths values (old.${column}); end;`
     )
   );
-  await connection.execute(`create temp table released_paths (path text); ${triggers.join(" ")}`);
+  let watching = false;
   const sql = sqlOver(connection);
 
-  return async (changedTables: Set<string>) => {
+  // Left until the first write, which start-up does not wait for.
+  async function beforeWrite() {
+    if (!watching)
+      await connection.execute(`create temp table if not exists released_paths (path text); ${triggers.join(" ")}`);
+    watching = true;
+  }
+
+  async function afterCommit(changedTables: Set<string>) {
     if (!pathColumns.some(({ table }) => changedTables.has(table))) return;
     try {
       const released = await connection.query("delete from released_paths returning path", []);
@@ -49,7 +56,9 @@ export async function watchReleasedFiles(connection: Connection, files: FileStor
     } catch {
       // The records are saved. The sweep at the next start removes what is left.
     }
-  };
+  }
+
+  return { beforeWrite, afterCommit };
 }
 
 async function removeIfUnused(core: Core, paths: string[]) {
