@@ -14,7 +14,7 @@ export async function openSeeded(page: Page, path: string, fill: (core: NodeCore
   core.setNow(new Date(await page.evaluate(() => Date.now())));
   await fill(core);
   await page.addInitScript(exposeSqliteWorker);
-  await openApp(page, "/more");
+  await openApp(page, "/more?seeding");
   await copyRecords(page, core);
   await copyFiles(page, core);
   await core.db.close();
@@ -66,6 +66,7 @@ async function copyFiles(page: Page, core: NodeCore) {
 /** The app has no test hooks, so this talks to expo-sqlite's worker in its own protocol. */
 function exposeSqliteWorker() {
   const post = Worker.prototype.postMessage;
+  const seeding = location.search === "?seeding";
   Worker.prototype.postMessage = function (message, ...rest) {
     // The app's first query of its own comes once the database is open and migrated.
     if (message?.type === "prepare" && message.data.source.startsWith("select")) {
@@ -79,6 +80,7 @@ function exposeSqliteWorker() {
           post.call(this, { type: "exec", id, data: { nativeDatabaseId: message.data.nativeDatabaseId, source } });
         });
     }
-    return post.call(this, message, ...rest);
+    // While data is copied in, the app's own statements must not come between ours.
+    if (!(seeding && window.runSql)) post.call(this, message, ...rest);
   };
 }

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 import { attempt } from "../hooks/feedback";
 import { unlock, useIsLocked, useRelocking } from "../hooks/useAppLock";
@@ -16,6 +16,12 @@ export function LockCover({ children }: PropsWithChildren) {
     if (!locked) return;
     Keyboard.dismiss();
     void attempt(unlock);
+    // Android's back button leaves the app, rather than the screen under the cover.
+    const back = BackHandler.addEventListener("hardwareBackPress", () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => back.remove();
   }, [locked]);
 
   return (
