@@ -5,6 +5,7 @@ import { pickedFromBlob } from "./filePicker.web";
 
 // In a browser expo-camera asks for no size and gets 640 by 480, too coarse to read print from.
 const SHARPEST_BACK_CAMERA = { video: { facingMode: "environment", width: { ideal: 4096 }, height: { ideal: 3072 } } };
+const TWO_FRAMES_MS = 34;
 
 export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {
   const video = useRef<HTMLVideoElement>(null);
@@ -43,6 +44,8 @@ export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {
       const { videoWidth: width, videoHeight: height } = video.current;
       const canvas = Object.assign(document.createElement("canvas"), { width, height });
       canvas.getContext("2d")?.drawImage(video.current, 0, 0);
+      // The picture is taken. Encoding holds the thread, so the screen gets to show that first.
+      await new Promise((resolve) => setTimeout(resolve, TWO_FRAMES_MS));
       // toBlob waits for idle time, and there is none while earlier pages are being prepared.
       const jpeg = atob(canvas.toDataURL("image/jpeg", 0.92).split(",")[1] ?? "");
       const bytes = new Uint8Array(jpeg.length).map((_, index) => jpeg.charCodeAt(index));

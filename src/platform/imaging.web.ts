@@ -4,54 +4,63 @@ import canvasKitWasm from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { Asset } from "expo-asset";
 
 import { createScanEngine } from "../services/scanner/imaging/createScanEngine";
-import type { Graphics, Picture, Size } from "../services/scanner/imaging/device";
+import type { Graphics, JpegTarget, Picture, Size } from "../services/scanner/imaging/device";
 import { readImageHeader } from "../services/scanner/imaging/imageHeader";
 import { encodeWithin } from "../services/scanner/imaging/quality";
 import { imageOf } from "../services/scanner/imaging/skia";
+import type { Pixels } from "../types/geometry";
+import { startCodecThread, type CodecThread } from "./codecThread.web";
+
+let lastId = 0;
 
 export async function startScanEngine() {
-  const canvasKit = await startCanvasKit({ locateFile: () => Asset.fromModule(canvasKitWasm).uri });
+  const ask = startCodecThread();
+  const [canvasKit] = await Promise.all([
+    startCanvasKit({ locateFile: () => Asset.fromModule(canvasKitWasm).uri }),
+    // Fails here, where loading is tried again, if the thread did not start.
+    ask("free", [lastId])
+  ]);
   // The package declares its types once for each of its builds.
   const skia = JsiSkApi(canvasKit) as unknown as Graphics["skia"];
   const graphics: Graphics = { skia, aside: async (work, ...args) => work(...args) };
-  return createScanEngine({ ...graphics, decode: (bytes) => decode(graphics, bytes) });
+  return createScanEngine({
+    ...graphics,
+    speedsUpWithUse: true,
+    decode: (bytes) => decode(graphics, ask, bytes),
+    encode: (pixels, target) =>
+      jpegFrom(ask, (id) => ask("put", [id, pixels], [pixels.data.buffer as ArrayBuffer]), target)
+  });
 }
 
 /** The browser's codecs are several times faster than Skia's in WebAssembly, whose memory also never shrinks. */
-async function decode(graphics: Graphics, bytes: Uint8Array): Promise<Picture | null> {
-  const bitmap = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>])).catch(() => null);
-  if (!bitmap) return null;
-  const isOpaque = readImageHeader(bytes)?.format === "jpeg";
+async function decode(graphics: Graphics, ask: CodecThread, bytes: Uint8Array): Promise<Picture | null> {
+  const bitmapId = ++lastId;
+  const whole = await ask("decode", [bitmapId, bytes, readImageHeader(bytes)?.format === "jpeg"]);
+  if (!whole) return null;
 
-  function withDrawn<T>(size: Size, read: (context: OffscreenCanvasRenderingContext2D) => Promise<T>) {
-    const canvas = new OffscreenCanvas(size.width, size.height);
-    const context = canvas.getContext("2d", { willReadFrequently: true })!;
-    context.fillStyle = "white";
-    if (!isOpaque) context.fillRect(0, 0, size.width, size.height);
-    // "medium" averages through mipmaps, which only a reduction to under half needs.
-    context.imageSmoothingQuality = size.width * 2 < bitmap!.width - 1 ? "medium" : "low";
-    context.drawImage(bitmap!, 0, 0, size.width, size.height);
-    // Emptying the canvas frees its pixels now, not at some later collection.
-    return read(context).finally(() => (canvas.width = 0));
+  const drawing =
+    ({ width, height }: Size) =>
+    (id: number) =>
+      ask("draw", [id, bitmapId, { width, height }]);
+  async function pixelsAt({ width, height }: Size): Promise<Pixels> {
+    const id = ++lastId;
+    const [, buffer] = await Promise.all([drawing({ width, height })(id), ask("read", [id]), ask("free", [id])]);
+    return { width, height, data: new Uint8Array(buffer) };
   }
 
-  const pixelsAt = ({ width, height }: Size) =>
-    withDrawn({ width, height }, async (context) => {
-      return { width, height, data: new Uint8Array(context.getImageData(0, 0, width, height).data.buffer) };
-    });
-
   return {
-    width: bitmap.width,
-    height: bitmap.height,
+    ...whole,
     pixelsAt,
     imageAt: async (size) => imageOf(graphics, await pixelsAt(size)),
-    jpegAt: (size, target) =>
-      withDrawn(size, ({ canvas }) =>
-        encodeWithin(target, async (quality) => {
-          const blob = await canvas.convertToBlob({ type: "image/jpeg", quality: quality / 100 });
-          return new Uint8Array(await blob.arrayBuffer());
-        })
-      ),
-    close: () => bitmap.close()
+    jpegAt: (size, target) => jpegFrom(ask, drawing(size), target),
+    close: () => void ask("free", [bitmapId])
   };
+}
+
+/** The calls go out together, so that the thread need not wait for this one between them. */
+async function jpegFrom(ask: CodecThread, fill: (id: number) => Promise<void>, target: JpegTarget) {
+  const id = ++lastId;
+  const encode = async (quality: number) => new Uint8Array(await ask("encode", [id, quality]));
+  const [, bytes] = await Promise.all([fill(id), encodeWithin(target, encode)]).finally(() => void ask("free", [id]));
+  return bytes;
 }

@@ -29,6 +29,7 @@ jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn(), getP
 jest.mock("./scanEngine", () => {
   const image = async () => ({ bytes: Uint8Array.of(1), extension: "jpg", width: 300, height: 400, bytesInPdf: 1 });
   const engine = {
+    warmUp: async () => {},
     takeIn: async (photo, addFile) => ({ sourceUri: await addFile(photo, "jpg"), corners: null, blurred: false }),
     preview: image,
     thumbnail: image,

@@ -7,7 +7,10 @@ import { radius, space } from "../../theme/metrics";
 import { Touchable } from "../Touchable";
 import { PageTile, tileLabel } from "./PageTile";
 
+type StripProps = { pages: DraftPage[]; awaited: number; onOpen(index: number): unknown };
+
 const TILE = { width: 46, height: 60 };
+const AWAITED = { photoUri: null, previewKey: null, thumbnailUri: null, blurred: false };
 
 export function Shutter({ disabled, onPress }: { disabled: boolean; onPress(): unknown }) {
   const styles = useStyles();
@@ -18,8 +21,8 @@ export function Shutter({ disabled, onPress }: { disabled: boolean; onPress(): u
   );
 }
 
-/** The pages so far, with the newest kept in view. */
-export function PageStrip({ pages, onOpen }: { pages: DraftPage[]; onOpen(index: number): unknown }) {
+/** The pages so far and a place for each one `awaited` from the camera, with the newest kept in view. */
+export function PageStrip({ pages, awaited, onOpen }: StripProps) {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   return (
@@ -35,6 +38,11 @@ export function PageStrip({ pages, onOpen }: { pages: DraftPage[]; onOpen(index:
         <Touchable key={page.id} aria-label={tileLabel(page, index)} onPress={() => onOpen(index)}>
           <PageTile page={page} index={index} size={TILE} />
         </Touchable>
+      ))}
+      {Array.from({ length: awaited }, (_, offset) => pages.length + offset).map((index) => (
+        <View key={index} accessible role="progressbar" aria-label={tileLabel(AWAITED, index)}>
+          <PageTile page={AWAITED} index={index} size={TILE} />
+        </View>
       ))}
     </ScrollView>
   );

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
 
 import { FILTER_NAMES, useFilterPreviews } from "../../hooks/scanner/useFilterPreviews";
@@ -16,17 +17,29 @@ export function FilterChips({ draft, page }: { draft: Draft; page: DraftPage }) 
   const core = useCore();
   const styles = useStyles();
   const previews = useFilterPreviews(draft, page);
+  // Shown as chosen from the tap until the page's record is read again.
+  const [tapped, setTapped] = useState<{ page: DraftPage; filter: PageFilter }>();
+  const chosen = tapped?.page === page ? tapped.filter : page.filter;
+
+  function choose(filter: PageFilter) {
+    setTapped({ page, filter });
+    return changePage(core, page, { filter }).catch((error: unknown) => {
+      setTapped(undefined);
+      throw error;
+    });
+  }
+
   return (
     <Inline role="radiogroup" aria-label="Filter" style={styles.row}>
       {(Object.keys(FILTER_NAMES) as PageFilter[]).map((filter) => {
-        const selected = filter === page.filter;
+        const selected = filter === chosen;
         const uri = previews[filter];
         return (
           <Touchable
             key={filter}
             role="radio"
             aria-checked={selected}
-            onPress={() => changePage(core, page, { filter })}
+            onPress={() => choose(filter)}
             style={styles.chip}
           >
             <View aria-hidden style={styles.picture}>

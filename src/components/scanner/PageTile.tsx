@@ -8,7 +8,8 @@ import { Text } from "../Text";
 import type { Size } from "./Measured";
 import { PageImage } from "./PageImage";
 
-type Props = { page: DraftPage; index: number; size: Size; selected?: boolean };
+type TilePage = Pick<DraftPage, "photoUri" | "previewKey" | "thumbnailUri" | "blurred">;
+type Props = { page: TilePage; index: number; size: Size; selected?: boolean };
 
 /** A page's numbered thumbnail. The control around it carries `tileLabel`. */
 export function PageTile({ page, index, size, selected }: Props) {
@@ -29,11 +30,11 @@ export function PageTile({ page, index, size, selected }: Props) {
   );
 }
 
-export function tileLabel(page: DraftPage, index: number) {
+export function tileLabel(page: TilePage, index: number) {
   return `Page ${index + 1}${isPreparing(page) ? ", preparing" : page.blurred ? ", blurred" : ""}`;
 }
 
-function isPreparing(page: DraftPage) {
+function isPreparing(page: TilePage) {
   return page.photoUri !== null || page.previewKey === null;
 }
 

@@ -28,7 +28,10 @@ export function useCameraDraft({ draftId = "", docType, folderId }: Wish) {
     }
     await addRecoveredPhotos(core, await recoverPickedPhotos());
     // Loaded while the user aims. If it fails, the first photo tries again and says so.
-    scanTools.loadEngine().catch(() => {});
+    scanTools.loadEngine().then(
+      (engine) => engine.warmUp(),
+      () => {}
+    );
   });
 
   useEffect(() => void attempt(() => open()), []);

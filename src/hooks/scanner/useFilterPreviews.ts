@@ -16,6 +16,8 @@ export const FILTER_NAMES: Record<PageFilter, string> = {
 };
 
 const CHIP_SIDE = 200;
+/** Time for the page's own picture to be loaded and painted. */
+const PAGE_FIRST_MS = 150;
 
 /** Small pictures of a page under each filter, as addresses. They wait until the page itself is on screen. */
 export function useFilterPreviews(draft: Draft, page: DraftPage): Previews {
@@ -41,8 +43,11 @@ export function useFilterPreviews(draft: Draft, page: DraftPage): Previews {
       if (!wanted.signal.aborted) setMade({ pageId: id, previews });
     }
     // The chips work without their pictures, and the page's own preview reports any fault.
-    draw(JSON.parse(due), pageId).catch(() => {});
-    return () => wanted.abort();
+    const start = setTimeout(() => draw(JSON.parse(due), pageId).catch(() => {}), PAGE_FIRST_MS);
+    return () => {
+      clearTimeout(start);
+      wanted.abort();
+    };
   }, [core, due, pageId]);
 
   return made?.pageId === page.id ? made.previews : {};

@@ -16,6 +16,7 @@ import { Viewfinder } from "../../components/scanner/Viewfinder";
 import { Text } from "../../components/Text";
 import { attempt } from "../../hooks/feedback";
 import { chooseFromGallery, photosArrived, receivePhotos, roomFor } from "../../hooks/scanner/arrivingPhotos";
+import { useAwaitedPages } from "../../hooks/scanner/useAwaitedPages";
 import { useCameraDraft } from "../../hooks/scanner/useCameraDraft";
 import { useDraftWork } from "../../hooks/scanner/useDraftWork";
 import { useSaveScan } from "../../hooks/scanner/useSaveScan";
@@ -34,9 +35,11 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
   const draft = useCameraDraft(params);
   const flow = useScanFlow(params.draftId);
   const saving = useSaveScan(flow.finish);
-  // A batch from the gallery is made safe first, and prepared afterwards.
+  // A shot or a batch from the gallery is made safe first, and pages are prepared afterwards.
   const [copying, setCopying] = useState(false);
-  const failure = useDraftWork(copying ? null : draft);
+  const pages = draft?.pages ?? [];
+  const { awaited, awaitPage } = useAwaitedPages(pages.length);
+  const failure = useDraftWork(copying || awaited > 0 ? null : draft);
   const focused = useIsFocused();
   const camera = useRef<Camera>(null);
   const [status, setStatus] = useState<CameraStatus>({ state: "starting" });
@@ -49,7 +52,6 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
     setFirstNew(undefined);
   }
 
-  const pages = draft?.pages ?? [];
   const retakeIndex = pages.findIndex((page) => page.id === retaking);
   const nextIndex = retakeIndex < 0 ? pages.length : retakeIndex;
   const target = draft && { draftId: draft.id, replacing: retakeIndex < 0 ? undefined : retaking };
@@ -60,7 +62,8 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
     roomFor(target, pages.length);
     setFirstNew(firstNew ?? nextIndex);
     setRetaking(undefined);
-    await receivePhotos(core, target, async () => [await current.takePhoto()]);
+    const arrival = receivePhotos(core, target, async () => [await current.takePhoto()]);
+    await (target.replacing ? arrival : awaitPage(arrival));
     if (params.replacing) flow.goTo("ScanReview");
   }
 
@@ -135,13 +138,14 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
         />
       </Viewfinder>
       <Inline style={styles.pages}>
-        {draft && retakeIndex < 0 && pages.length > 0 ? (
+        {draft && retakeIndex < 0 && pages.length + awaited > 0 ? (
           <>
-            <PageStrip pages={pages} onOpen={review} />
+            <PageStrip pages={pages} awaited={awaited} onOpen={review} />
             <Button
               label={`Review (${pages.length})`}
               aria-label={`Review ${countOf(pages.length, "page")}`}
               variant="secondary"
+              disabled={pages.length === 0}
               onPress={() => review(firstNew ?? 0)}
               style={styles.review}
             />

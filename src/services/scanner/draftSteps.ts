@@ -29,7 +29,7 @@ const runs = new Map<string, Run>();
 
 /** Every page gets its preview before any is finished, and the page in view goes first. */
 export function nextStep(draft: Draft, pageInView?: string): Step | null {
-  const steps = draft.pages.flatMap((page) => stepFor(draft, page) ?? []);
+  const steps = draft.pages.flatMap((page) => stepsFor(draft, page).slice(0, 1));
   const urgent = steps.filter((step) => step.kind !== "finish");
   return urgent.find((step) => step.pageId === pageInView) ?? urgent[0] ?? steps[0] ?? null;
 }
@@ -66,7 +66,8 @@ function forget(step: Step, run: Run) {
   if (runs.get(step.key) === run) runs.delete(step.key);
 }
 
-function stepFor(draft: Draft, page: DraftPage): Step | null {
+/** What can be done for a page now, the most urgent first. They may run side by side. */
+export function stepsFor(draft: Draft, page: DraftPage): Step[] {
   const { previewKey, imageKey } = keysOf(page, draft);
   const step = (kind: Step["kind"], input: string) => ({
     key: `${page.id} ${kind} ${input}`,
@@ -74,20 +75,22 @@ function stepFor(draft: Draft, page: DraftPage): Step | null {
     draftId: draft.id,
     pageId: page.id
   });
-  if (page.photoUri) return step("takeIn", page.photoUri);
-  if (!hasPreview(draft, page)) return step("preview", `${page.sourceUri} ${previewKey}`);
-  return isFinished(draft, page) ? null : step("finish", `${page.sourceUri} ${imageKey}`);
+  if (page.photoUri) return [step("takeIn", page.photoUri)];
+  return [
+    ...(hasPreview(draft, page) ? [] : [step("preview", `${page.sourceUri} ${previewKey}`)]),
+    ...(isFinished(draft, page) ? [] : [step("finish", `${page.sourceUri} ${imageKey}`)])
+  ];
 }
 
 async function perform(core: Core, tools: ScanTools, step: Step, signal: AbortSignal) {
   const engine = await tools.loadEngine();
   const draft = await readDraft(core, step.draftId);
   const page = draft?.pages.find(({ id }) => id === step.pageId);
-  if (!draft || !page || stepFor(draft, page)?.key !== step.key) return;
+  if (!draft || !page || !stepsFor(draft, page).some(({ key }) => key === step.key)) return;
 
   await withNewFiles(core, async (addFile) => {
     const recipe = recipeOf(page, draft.docType);
-    if (!recipe) return takeIn(core, tools, page, addFile);
+    if (!recipe) return takeIn(core, tools, draft, page, addFile);
     const { previewKey, imageKey } = keysOf(page, draft);
     const store = (pictures: Partial<DraftPage>) =>
       core.db.write((sql) =>
@@ -113,17 +116,18 @@ async function perform(core: Core, tools: ScanTools, step: Step, signal: AbortSi
   });
 }
 
-async function takeIn(core: Core, tools: ScanTools, page: DraftPage, addFile: AddFile) {
+async function takeIn(core: Core, tools: ScanTools, { docType }: Draft, page: DraftPage, addFile: AddFile) {
   const photoUri = page.photoUri ?? "";
   const stillWaiting = and(eq(draftPages.id, page.id), eq(draftPages.photoUri, photoUri));
   const noPhoto = { photoUri: null, photoName: null };
   const engine = await tools.loadEngine();
   try {
     const photo = await tools.openPhoto(photoUri, page.photoName ?? "");
-    const { sourceUri, corners, blurred } = await engine.takeIn(photo, addFile);
-    const taken = { ...noPhoto, sourceUri, corners, blurred, previewKey: null, imageKey: null };
     // A turn asked for while a new page waited is kept; one that suited a replaced photo is not.
     const turn = page.sourceUri ? { quarterTurns: 0 } : {};
+    const look = { docType, filter: page.filter, quarterTurns: page.quarterTurns, ...turn };
+    const { sourceUri, corners, blurred } = await engine.takeIn(photo, addFile, look);
+    const taken = { ...noPhoto, sourceUri, corners, blurred, previewKey: null, imageKey: null };
     await core.db.write((sql) =>
       sql
         .update(draftPages)

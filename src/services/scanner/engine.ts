@@ -39,8 +39,13 @@ export type PdfPlan = {
  * wait for a page that is being finished. An aborted call rejects.
  */
 export type ScanEngine = {
-  /** Always releases `photo`. Refuses an unreadable or oversized image with a `UserError` that names it. */
-  takeIn(photo: PickedFile, addFile: AddFile): Promise<TakenPhoto>;
+  /** For idle moments before the first photo. It never fails, and gives way to that photo. */
+  warmUp(): Promise<void>;
+  /**
+   * Always releases `photo`. Refuses an unreadable or oversized image with a `UserError` that names it.
+   * Given the `look` of the preview that will follow, it makes a start on that.
+   */
+  takeIn(photo: PickedFile, addFile: AddFile, look?: Omit<PageRecipe, "sourceUri" | "corners">): Promise<TakenPhoto>;
   detect(files: FileStore, sourceUri: string): Promise<Quad | null>;
   /** The page as it will be saved, at most `longSide` pixels long, as a JPEG. */
   preview(files: FileStore, recipe: PageRecipe, longSide: number, signal?: AbortSignal): Promise<EncodedImage>;

@@ -9,9 +9,10 @@ import { MAX_FILE_NAME_LENGTH, readableName } from "../files/fileLabels";
 import { insertFileRecord } from "../files/fileRecords";
 import { withNewFiles } from "../storage/newFiles";
 import { isFinished, nameOf, requireDraft, type Draft } from "./drafts";
-import { nextStep, runStep, type ScanTools } from "./draftSteps";
+import { runStep, stepsFor, type ScanTools } from "./draftSteps";
 import { imageMime, PDF_MIME, readScan } from "./savedScans";
 import { readingsOf, writeScanPdf } from "./scanPdf";
+import { together } from "./together";
 
 export type SaveProgress = { finished: number; total: number };
 
@@ -44,8 +45,9 @@ export async function saveDraft(core: Core, tools: ScanTools, draftId: string, {
         total: draft.pages.length
       });
       // Page by page, so that the progress is even and each photo is decoded once.
-      const step = draft.pages.map((page) => nextStep({ ...draft, pages: [page] })).find(Boolean);
-      const fileId = step ? await runStep(core, tools, step, signal) : await store(core, tools, draft, signal);
+      const steps = draft.pages.map((page) => stepsFor(draft, page)).find(({ length }) => length > 0);
+      if (steps) await together(...steps.map((step) => runStep(core, tools, step, signal)));
+      const fileId = !steps && (await store(core, tools, draft, signal));
       if (fileId) return fileId;
     }
   } catch (error) {

@@ -2,6 +2,7 @@ import { looksBlurred } from "../detect/blur";
 import { findPage } from "../detect/findPage";
 import type { PageRecipe, ScanEngine } from "../engine";
 import { buildPdf } from "../pdf/buildPdf";
+import { together } from "../together";
 import type { Breathe, ImagingDevice } from "./device";
 import { decodePicked, encodeSource } from "./intake";
 import { cancellablePacer, createLane } from "./lane";
@@ -9,8 +10,11 @@ import { measureLighting, type Lighting } from "./lighting";
 import { outlineOf } from "./perspective";
 import { photoOf, type Photo } from "./photo";
 import { targetFor } from "./quality";
+import { rehearse } from "./rehearsal";
 import { renderPage, type Page } from "./render";
 import { withinLongSide } from "./sizes";
+
+type Shape = Pick<PageRecipe, "sourceUri" | "corners" | "quarterTurns">;
 
 const SCREEN_JPEG = { quality: 85, maxBytes: Infinity };
 const REMEMBERED_LIGHTINGS = 4;
@@ -20,27 +24,43 @@ export function createScanEngine(device: ImagingDevice): ScanEngine {
   const inBackground = createLane(device);
   const forThumbnails = createLane(device);
   const lightings = new Map<string, Lighting>();
+  const realWork = new AbortController();
+  let rehearsal: Promise<void> | undefined;
+
+  function remember(shape: Shape, lighting: Lighting) {
+    lightings.set(keyOf(shape), lighting);
+    if (lightings.size > REMEMBERED_LIGHTINGS) lightings.delete(lightings.keys().next().value!);
+  }
 
   async function pageOf(photo: Photo, recipe: PageRecipe, breathe: Breathe): Promise<Page> {
     const outline = outlineOf(photo, recipe);
     if (recipe.filter === "original") return { photo, outline, recipe, lighting: null };
-    const key = JSON.stringify([recipe.sourceUri, recipe.corners, recipe.quarterTurns]);
-    const lighting = lightings.get(key) ?? (await measureLighting(photo, outline, breathe));
-    lightings.set(key, lighting);
-    if (lightings.size > REMEMBERED_LIGHTINGS) lightings.delete(lightings.keys().next().value!);
+    const lighting = lightings.get(keyOf(recipe)) ?? (await measureLighting(photo, outline, breathe));
+    remember(recipe, lighting);
     return { photo, outline, recipe, lighting };
   }
 
   return {
-    takeIn: (picked, addFile) =>
-      forScreen(async ({ hold }) => {
+    warmUp: () => (rehearsal ??= rehearse(device, cancellablePacer(realWork.signal)).catch(() => {})),
+
+    takeIn: (picked, addFile, look) =>
+      forScreen(async ({ hold, breathe }) => {
+        realWork.abort();
         hold(null);
         const photo = photoOf(device, await decodePicked(device, picked));
         try {
           const corners = await findPage(photo);
           const blurred = await looksBlurred(photo, corners);
-          const { bytes, width, height } = await encodeSource(photo, corners);
-          const sourceUri = await addFile(bytes, "jpg");
+          // The source is encoded on another thread, and meanwhile this one does the slowest part of the preview.
+          const isToned = look && look.filter !== "original";
+          const [lighting, { sourceUri, width, height }] = await together(
+            isToned ? measureLighting(photo, outlineOf(photo, { ...look, corners }), breathe) : null,
+            encodeSource(photo, corners).then(async ({ bytes, ...size }) => ({
+              ...size,
+              sourceUri: await addFile(bytes, "jpg")
+            }))
+          );
+          if (look && lighting) remember({ ...look, sourceUri, corners }, lighting);
           // Its preview is asked for next.
           hold({ path: sourceUri, photo });
           return { sourceUri, width, height, corners, blurred };
@@ -75,4 +95,8 @@ export function createScanEngine(device: ImagingDevice): ScanEngine {
 
     buildPdf: (files, plan) => buildPdf(files, plan, cancellablePacer(plan.signal))
   };
+}
+
+function keyOf({ sourceUri, corners, quarterTurns }: Shape) {
+  return JSON.stringify([sourceUri, corners, quarterTurns]);
 }

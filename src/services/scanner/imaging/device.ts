@@ -25,6 +25,10 @@ export type Picture = Size & {
 export type ImagingDevice = Graphics & {
   /** Null when the bytes are not an image that it can read. */
   decode(bytes: Uint8Array): Promise<Picture | null>;
+  /** A quicker JPEG encoder than Skia's. It uses up `pixels`. */
+  encode?(pixels: Pixels, target: JpegTarget): Promise<Uint8Array>;
+  /** Whether code is compiled as it runs, so that a first page is much slower than a second. Hermes only interprets. */
+  speedsUpWithUse?: boolean;
   /** The system's own decoder, for what `decode` cannot read. Gives a JPEG. */
   convert?(photo: PickedFile): Promise<Uint8Array>;
 };

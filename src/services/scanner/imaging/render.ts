@@ -2,7 +2,7 @@ import type { Pixels } from "../../../types/geometry";
 import type { FinishedPage, PageRecipe } from "../engine";
 import { encodeGroup4 } from "../pdf/faxCoding";
 import { encodeBilevelPng } from "./bilevelPng";
-import type { Breathe, Graphics, JpegTarget, Size } from "./device";
+import type { Breathe, ImagingDevice, JpegTarget, Size } from "./device";
 import { toneMapFor } from "./filters";
 import type { Lighting } from "./lighting";
 import type { Outline } from "./perspective";
@@ -22,13 +22,13 @@ export type Output = { size: Size; jpeg: JpegTarget; oneBit: boolean };
 const SMALL_PAGE_PIXELS = 1_500_000;
 
 export async function renderPage(
-  graphics: Graphics,
+  device: ImagingDevice,
   { photo, outline, recipe, lighting }: Page,
   { size, jpeg, oneBit }: Output,
   breathe: Breathe
 ): Promise<FinishedPage> {
   const flat = await photo.flatten(outline, size, breathe);
-  if (!lighting) return jpegOf(graphics, flat, jpeg);
+  if (!lighting) return jpegOf(device, flat, jpeg);
 
   await matchShadowEdges(flat, lighting, breathe);
   const map = await toneMapFor(lighting, recipe, breathe);
@@ -39,17 +39,15 @@ export async function renderPage(
     toneRow(sheet, flat, y, map);
     if ((y & 3) === 0) await breathe();
   }
-  if (!oneBit) return jpegOf(graphics, { ...size, data: new Uint8Array(sheet.data.buffer) }, jpeg);
+  if (!oneBit) return jpegOf(device, { ...size, data: new Uint8Array(sheet.data.buffer) }, jpeg);
 
   const bytes = await encodeBilevelPng(sheet, breathe);
   const inPdf = (await encodeGroup4(sheet, bytes.length, breathe)) ?? bytes;
   return { ...size, extension: "png", bytes, bytesInPdf: inPdf.length };
 }
 
-function jpegOf(graphics: Graphics, pixels: Pixels, target: JpegTarget): Promise<FinishedPage> {
-  return disposing(async (own) => {
-    const image = own(imageOf(graphics, pixels));
-    const bytes = await encodeJpeg(graphics, image, target);
-    return { width: pixels.width, height: pixels.height, extension: "jpg", bytes, bytesInPdf: bytes.length };
-  });
+async function jpegOf(device: ImagingDevice, pixels: Pixels, target: JpegTarget): Promise<FinishedPage> {
+  const bytes = await (device.encode?.(pixels, target) ??
+    disposing((own) => encodeJpeg(device, own(imageOf(device, pixels)), target)));
+  return { width: pixels.width, height: pixels.height, extension: "jpg", bytes, bytesInPdf: bytes.length };
 }

@@ -46,6 +46,11 @@ export async function buildPdf(files: FileStore, { pages, docType, paper }: PdfP
   return { bytes, sheets: sheets.length };
 }
 
+/** pdf-lib's many modules load on first use, which would otherwise be while the user waits for a save. */
+export async function loadPdfWriter() {
+  await PDFDocument.create();
+}
+
 async function embedImage(document: PDFDocument, bytes: Uint8Array, breathe: Breathe) {
   const header = readImageHeader(bytes);
   const deflated = header?.format === "png" ? deflatedRowsOf(bytes) : null;
