@@ -29,7 +29,7 @@ def colour_of(page):
 
 def pose(page, width, height, busy):
     """Where a camera sees the page's corners: mostly well inside the frame, sometimes tight or partly out."""
-    framing = choices(["loose", "tight", "out"], [74, 18, 8])[0] if not busy else "loose"
+    framing = choices(["loose", "tight", "out"], [72, 20, 8])[0] if not busy else "loose"
     while True:
         flat = (corners_of(*page.shape[1::-1]) - np.array(page.shape[1::-1]) / 2) / max(page.shape)
         spin = uniform(0, 7) if chance(0.22) else gauss(0, choice([0.03, 0.1, 0.25]))
@@ -156,7 +156,7 @@ def add_neighbours(scene, page, kind, quad, busy):
 
 
 def page_scene(width, height):
-    kind = choices(list(ARTWORK), [56, 19, 25])[0]
+    kind = choices(list(ARTWORK), [53, 17, 30])[0]
     page = tinted(ARTWORK[kind].draw(), uniform(0.9, 1.03), 0.015)
     busy = chance(0.3)
     quad, scene = pose(page, width, height, busy), surface(width, height)
@@ -182,8 +182,9 @@ def page_scene(width, height):
 
 
 def flat_scene(width, height):
-    page = ARTWORK[choices(list(ARTWORK), [60, 15, 25])[0]].draw()
-    if chance(0.15):
+    kind = choices(list(ARTWORK), [60, 15, 25])[0]
+    page = ARTWORK[kind].draw()
+    if kind != "card" and chance(0.15):
         page = cv2.copyMakeBorder(page, *(randint(0, 250) for _ in range(4)), cv2.BORDER_CONSTANT, value=page[0, 0].tolist())
     size = np.array(page.shape[1::-1])
     inset = np.random.rand(2, 2) * choice([0, 0, 0.02, 0.05, 0.15])

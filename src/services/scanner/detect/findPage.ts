@@ -1,7 +1,7 @@
 import type { Pixels, Quad } from "../../../types/geometry";
 import { createPacer } from "../../pacing";
 import { findEdge } from "./edges";
-import { areaOf, quadOf, sidesOf } from "./lines";
+import { areaOf, type Line, quadOf, sidesOf } from "./lines";
 import type { Breathe } from "./network";
 import { findOutline, findOutlineNear, type Outline } from "./outline";
 import type { PhotoSampler } from "./photoSampler";
@@ -9,6 +9,8 @@ import type { PhotoSampler } from "./photoSampler";
 export type { PhotoSampler };
 
 const MIN_PHOTO_SIDE = 32;
+/** Up to this long side, sampling the photo as it is costs less than shrinking it. */
+const USABLE_AS_IS = 1600;
 const MIN_CONFIDENCE = 0.15;
 /** An outline hazier than this gets a second look. */
 const CLEAR_HAZE = 0.07;
@@ -17,6 +19,7 @@ const MAX_HAZE = 0.3;
 const REACHES = [0.18, 0.06];
 /** The support at which a side counts as seen. */
 const SEEN = 0.5;
+const UNSEEN = 0.2;
 /** Shares of the photo. A larger page leaves nothing worth cropping. */
 const MIN_AREA = 0.02;
 const MAX_AREA = 0.975;
@@ -28,19 +31,31 @@ const MAX_OVERHANG = 0.15;
  */
 export async function findPage(photo: PhotoSampler): Promise<Quad | null> {
   const small = await photo.pixelsAt(256);
-  const large = await photo.pixelsAt(1024);
+  const large = await photo.pixelsAt(Math.max(photo.width, photo.height) <= USABLE_AS_IS ? USABLE_AS_IS : 1024);
   if (Math.min(large.width, large.height) < MIN_PHOTO_SIDE) return null;
   const breathe = createPacer();
 
   const first = await findOutline(small, large, breathe);
   if (!first || first.confidence < MIN_CONFIDENCE) return null;
-  const second = first.haze > CLEAR_HAZE ? await findOutlineNear(large, first.extent(), breathe) : null;
-  const outline = second && second.haze < first.haze ? second : first;
+  let outline = first;
+  if (outline.haze > CLEAR_HAZE) outline = clearer(outline, await findOutlineNear(large, outline.extent(), breathe));
+  if (outline.haze > MAX_HAZE / 2) outline = clearer(outline, await findOutlineNear(large, outline.quad, breathe));
   if (outline.haze > MAX_HAZE) return null;
 
   const { quad, supports } = await fitToEdges(large, outline.quad, breathe);
   if (supports.filter((support) => support >= SEEN).length < sidesNeeded(first)) return null;
-  return withinBounds(fromTopLeft(quad).map(([x, y]) => [x / large.width, y / large.height]) as Quad);
+  const inFractions = (corners: Quad) => corners.map(([x, y]) => [x / large.width, y / large.height]) as Quad;
+  const cutsBlindly = sidesOf(inFractions(quad)).some((side, index) => supports[index]! < UNSEEN && !isNearFrame(side));
+  if (cutsBlindly && first.confidence < 0.99) return null;
+  return withinBounds(inFractions(fromTopLeft(quad)));
+}
+
+function clearer(outline: Outline, other: Outline | null) {
+  return other && other.haze < outline.haze ? other : outline;
+}
+
+function isNearFrame([start, end]: Line) {
+  return start.some((value, axis) => Math.abs((value + end[axis]!) / 2 - 0.5) > 0.45);
 }
 
 async function fitToEdges(photo: Pixels, guess: Quad, breathe: Breathe) {
@@ -60,7 +75,7 @@ async function fitToEdges(photo: Pixels, guess: Quad, breathe: Breathe) {
 
 /** The less the whole photo looks like a page on something, the more of the paper's edges must be seen. */
 function sidesNeeded({ confidence, haze }: Outline) {
-  if (confidence < 0.6 || haze > MAX_HAZE) return 4;
+  if (confidence < (haze > CLEAR_HAZE ? 0.98 : 0.6) || haze > MAX_HAZE) return 4;
   return confidence > 0.95 && haze <= CLEAR_HAZE ? 2 : 3;
 }
 

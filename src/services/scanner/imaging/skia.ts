@@ -55,18 +55,19 @@ export function decodeWithSkia(graphics: Graphics, bytes: Uint8Array): Promise<P
     if (!encoded) return null;
     // A phone decodes on first use, and again on each use of a large image, so keep the pixels instead.
     const size = sizeOf(own(encoded));
-    const whole = await resized(
-      graphics,
-      encoded,
-      scaled(size, Math.sqrt(Math.min(1, MAX_KEPT_PIXELS / areaOf(size))))
-    );
+    const kept = scaled(size, Math.sqrt(Math.min(1, MAX_KEPT_PIXELS / areaOf(size))));
+    const surface = await surfaceWith(graphics, encoded, kept);
+    const whole = surface.makeImageSnapshot();
     return {
       ...sizeOf(whole),
       imageAt: (size) => resized(graphics, whole, size),
-      pixelsAt: (size) => drawn(graphics, whole, size, (surface) => readCanvas(surface.getCanvas(), size)),
+      pixelsAt: async (size) =>
+        areaOf(size) === areaOf(sizeOf(whole))
+          ? readCanvas(surface.getCanvas(), size)
+          : drawn(graphics, whole, size, (smaller) => readCanvas(smaller.getCanvas(), size)),
       jpegAt: (size, target) =>
         disposing(async (own) => encodeJpeg(graphics, own(await resized(graphics, whole, size)), target)),
-      close: () => whole.dispose()
+      close: () => [whole, surface].forEach((resource) => resource.dispose())
     };
   });
 }
@@ -79,14 +80,21 @@ function resized(graphics: Graphics, image: SkImage, size: Size) {
   return drawn(graphics, image, size, (surface) => surface.makeImageSnapshot());
 }
 
-function drawn<T>({ skia, aside }: Graphics, image: SkImage, size: Size, take: (surface: SkSurface) => T) {
-  return disposing(async (own) => {
-    const surface = own(skia.Surface.Make(size.width, size.height));
-    const canvas = surface.getCanvas();
-    canvas.scale(size.width / image.width(), size.height / image.height());
+function drawn<T>(graphics: Graphics, image: SkImage, size: Size, take: (surface: SkSurface) => T) {
+  return disposing(async (own) => take(own(await surfaceWith(graphics, image, size))));
+}
+
+async function surfaceWith({ skia, aside }: Graphics, image: SkImage, size: Size) {
+  const surface = made(skia.Surface.Make(size.width, size.height));
+  const canvas = surface.getCanvas();
+  canvas.scale(size.width / image.width(), size.height / image.height());
+  try {
     await aside(drawOnWhite, canvas, image, LINEAR, NEAREST_MIPMAP);
-    return take(surface);
-  });
+    return surface;
+  } catch (error) {
+    surface.dispose();
+    throw error;
+  }
 }
 
 function drawOnWhite(canvas: SkCanvas, image: SkImage, filter: number, mipmap: number) {
