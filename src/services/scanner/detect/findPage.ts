@@ -18,7 +18,7 @@ const MAX_HAZE = 0.3;
 /** How far each pass looks to either side of an edge, as a share of the page's size. */
 const REACHES = [0.18, 0.06];
 /** The support at which a side counts as seen. */
-const SEEN = 0.5;
+const SEEN = 0.4;
 const UNSEEN = 0.2;
 /** Shares of the photo. A larger page leaves nothing worth cropping. */
 const MIN_AREA = 0.02;
