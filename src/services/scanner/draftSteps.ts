@@ -7,7 +7,7 @@ import { UserError } from "../errors";
 import type { PickedFile } from "../storage/fileStore";
 import { withNewFiles, type AddFile } from "../storage/newFiles";
 import { hasPreview, isFinished, keysOf, readDraft, recipeOf, type Draft } from "./drafts";
-import type { ScanEngine } from "./engine";
+import type { EncodedImage, ScanEngine } from "./engine";
 
 export type ScanTools = {
   loadEngine(): Promise<ScanEngine>;
@@ -102,9 +102,7 @@ async function perform(core: Core, tools: ScanTools, step: Step, signal: AbortSi
     try {
       if (step.kind === "preview") {
         const preview = await engine.preview(core.files, recipe, PREVIEW_SIDE, signal);
-        const previewUri = await addFile(preview.bytes, preview.extension);
-        const thumbnail = await engine.thumbnail(core.files, previewUri, THUMBNAIL_SIDE);
-        await store({ previewKey, previewUri, thumbnailUri: await addFile(thumbnail.bytes, thumbnail.extension) });
+        await store({ previewKey, ...(await addPreview(core, engine, preview, addFile)) });
       } else {
         const { bytes, extension, ...measures } = await engine.finish(core.files, recipe, draft.quality, signal);
         await store({ imageKey, imageUri: await addFile(bytes, extension), ...measures, sizeBytes: bytes.length });
@@ -116,7 +114,7 @@ async function perform(core: Core, tools: ScanTools, step: Step, signal: AbortSi
   });
 }
 
-async function takeIn(core: Core, tools: ScanTools, { docType }: Draft, page: DraftPage, addFile: AddFile) {
+async function takeIn(core: Core, tools: ScanTools, draft: Draft, page: DraftPage, addFile: AddFile) {
   const photoUri = page.photoUri ?? "";
   const stillWaiting = and(eq(draftPages.id, page.id), eq(draftPages.photoUri, photoUri));
   const noPhoto = { photoUri: null, photoName: null };
@@ -125,13 +123,18 @@ async function takeIn(core: Core, tools: ScanTools, { docType }: Draft, page: Dr
     const photo = await tools.openPhoto(photoUri, page.photoName ?? "");
     // A turn asked for while a new page waited is kept; one that suited a replaced photo is not.
     const turn = page.sourceUri ? { quarterTurns: 0 } : {};
-    const look = { docType, filter: page.filter, quarterTurns: page.quarterTurns, ...turn };
-    const { sourceUri, corners, blurred } = await engine.takeIn(photo, addFile, look);
+    const look = { docType: draft.docType, filter: page.filter, quarterTurns: page.quarterTurns, ...turn };
+    const { sourceUri, corners, blurred, preview } = await engine.takeIn(photo, addFile, {
+      look,
+      longSide: PREVIEW_SIDE
+    });
+    const { previewKey } = keysOf({ ...look, sourceUri, corners }, draft);
+    const shown = preview && { previewKey, ...(await addPreview(core, engine, preview, addFile)) };
     const taken = { ...noPhoto, sourceUri, corners, blurred, previewKey: null, imageKey: null };
     await core.db.write((sql) =>
       sql
         .update(draftPages)
-        .set({ ...taken, ...turn })
+        .set({ ...taken, ...turn, ...shown })
         .where(stillWaiting)
     );
   } catch (error) {
@@ -143,4 +146,10 @@ async function takeIn(core: Core, tools: ScanTools, { docType }: Draft, page: Dr
     );
     throw new RefusedPhoto(error.message);
   }
+}
+
+async function addPreview(core: Core, engine: ScanEngine, preview: EncodedImage, addFile: AddFile) {
+  const previewUri = await addFile(preview.bytes, preview.extension);
+  const thumbnail = await engine.thumbnail(core.files, previewUri, THUMBNAIL_SIDE);
+  return { previewUri, thumbnailUri: await addFile(thumbnail.bytes, thumbnail.extension) };
 }

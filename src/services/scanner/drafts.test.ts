@@ -48,7 +48,7 @@ test("photos that were never read outlast a kill, and the work carries on", asyn
   const core = await openNodeCore(place);
   await sweepLeftovers(core);
   expect(await unfinishedDraft(core, null)).toMatchObject({ id, pageCount: 2 });
-  expect(await work(core, id)).toEqual(["takeIn", "preview", "takeIn", "preview", "finish", "finish"]);
+  expect(await work(core, id)).toEqual(["takeIn", "takeIn", "finish", "finish"]);
   // A source, a preview, a thumbnail and a finished image each; the photos as they came are gone.
   expect(await core.files.list()).toHaveLength(8);
   await discardDraft(core, id);
@@ -74,11 +74,21 @@ test("a picture that was overtaken by an edit is not taken for the page", async 
   const core = await openNodeCore();
   const id = await draftOf(core, [photo]);
   await runStep(core, nodeScanTools(core), nextStep(await readDraft(core, id)));
+  await filterAllPages(core, id, "gray");
   const engine = await nodeScanTools(core).loadEngine();
   const preview = async (...args) => filterAllPages(core, id, "bw").then(() => engine.preview(...args));
   await runStep(core, { loadEngine: async () => ({ ...engine, preview }) }, nextStep(await readDraft(core, id)));
   expect(await work(core, id)).toEqual(["preview", "finish"]);
   expect((await pagesOf(core, id))[0].imageUri).toMatch(/png$/);
+});
+
+test("a photo's first preview gives way to a filter chosen while it was read", async () => {
+  const core = await openNodeCore();
+  const id = await draftOf(core, [photo]);
+  const tools = nodeScanTools(core);
+  const openPhoto = (...args) => filterAllPages(core, id, "bw").then(() => tools.openPhoto(...args));
+  await runStep(core, { ...tools, openPhoto }, nextStep(await readDraft(core, id)));
+  expect(await work(core, id)).toEqual(["preview", "finish"]);
 });
 
 test("a step that is run twice, or late, is done once", async () => {
@@ -111,7 +121,7 @@ test("a photo is kept when the fault is not its own", async () => {
   const id = await draftOf(core, [photo]);
   const full = { ...core, files: { ...core.files, create: () => Promise.reject(new Error("ENOSPC")) } };
   await expect(work(full, id)).rejects.toThrow("ENOSPC");
-  expect(await work(core, id)).toEqual(["takeIn", "preview", "finish"]);
+  expect(await work(core, id)).toEqual(["takeIn", "finish"]);
 });
 
 test("a 31st page is refused, by adding or by undo, and every photo is released", async () => {

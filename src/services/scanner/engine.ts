@@ -19,7 +19,16 @@ export type PageRecipe = {
 };
 
 /** A stored source: an upright JPEG without metadata. `corners` is the page that was found in it. */
-export type TakenPhoto = { sourceUri: string; width: number; height: number; corners: Quad | null; blurred: boolean };
+export type TakenPhoto = {
+  sourceUri: string;
+  width: number;
+  height: number;
+  corners: Quad | null;
+  blurred: boolean;
+  preview?: EncodedImage;
+};
+
+export type PreviewWish = { look: Omit<PageRecipe, "sourceUri" | "corners">; longSide: number };
 
 export type EncodedImage = { bytes: Uint8Array; extension: "jpg" | "png"; width: number; height: number };
 
@@ -43,9 +52,9 @@ export type ScanEngine = {
   warmUp(): Promise<void>;
   /**
    * Always releases `photo`. Refuses an unreadable or oversized image with a `UserError` that names it.
-   * Given the `look` of the preview that will follow, it makes a start on that.
+   * It draws the preview in `wish` too, sooner than a separate call could.
    */
-  takeIn(photo: PickedFile, addFile: AddFile, look?: Omit<PageRecipe, "sourceUri" | "corners">): Promise<TakenPhoto>;
+  takeIn(photo: PickedFile, addFile: AddFile, wish?: PreviewWish): Promise<TakenPhoto>;
   detect(files: FileStore, sourceUri: string): Promise<Quad | null>;
   /** The page as it will be saved, at most `longSide` pixels long, as a JPEG. */
   preview(files: FileStore, recipe: PageRecipe, longSide: number, signal?: AbortSignal): Promise<EncodedImage>;

@@ -32,18 +32,24 @@ export function createScanEngine(device: ImagingDevice): ScanEngine {
     if (lightings.size > REMEMBERED_LIGHTINGS) lightings.delete(lightings.keys().next().value!);
   }
 
+  /** A photo that is still being stored has an empty `sourceUri`. */
   async function pageOf(photo: Photo, recipe: PageRecipe, breathe: Breathe): Promise<Page> {
     const outline = outlineOf(photo, recipe);
     if (recipe.filter === "original") return { photo, outline, recipe, lighting: null };
     const lighting = lightings.get(keyOf(recipe)) ?? (await measureLighting(photo, outline, breathe));
-    remember(recipe, lighting);
+    if (recipe.sourceUri) remember(recipe, lighting);
     return { photo, outline, recipe, lighting };
+  }
+
+  function previewOf(page: Page, longSide: number, breathe: Breathe) {
+    const size = withinLongSide(page.outline.size, longSide);
+    return renderPage(device, page, { size, jpeg: SCREEN_JPEG, oneBit: false }, breathe);
   }
 
   return {
     warmUp: () => (rehearsal ??= rehearse(device, cancellablePacer(realWork.signal)).catch(() => {})),
 
-    takeIn: (picked, addFile, look) =>
+    takeIn: (picked, addFile, wish) =>
       forScreen(async ({ hold, breathe }) => {
         realWork.abort();
         hold(null);
@@ -51,19 +57,23 @@ export function createScanEngine(device: ImagingDevice): ScanEngine {
         try {
           const corners = await findPage(photo);
           const blurred = await looksBlurred(photo, corners);
-          // The source is encoded on another thread, and meanwhile this one does the slowest part of the preview.
-          const isToned = look && look.filter !== "original";
-          const [lighting, { sourceUri, width, height }] = await together(
-            isToned ? measureLighting(photo, outlineOf(photo, { ...look, corners }), breathe) : null,
+          // The source is encoded on another thread, and meanwhile this one draws the preview.
+          const recipe = wish && { ...wish.look, sourceUri: "", corners };
+          const [first, source] = await together(
+            recipe &&
+              pageOf(photo, recipe, breathe).then(async (page) => ({
+                ...page,
+                preview: await previewOf(page, wish.longSide, breathe)
+              })),
             encodeSource(photo, corners).then(async ({ bytes, ...size }) => ({
               ...size,
               sourceUri: await addFile(bytes, "jpg")
             }))
           );
-          if (look && lighting) remember({ ...look, sourceUri, corners }, lighting);
-          // Its preview is asked for next.
-          hold({ path: sourceUri, photo });
-          return { sourceUri, width, height, corners, blurred };
+          if (first?.lighting) remember({ ...first.recipe, sourceUri: source.sourceUri }, first.lighting);
+          // The filters' small previews are asked for next.
+          hold({ path: source.sourceUri, photo });
+          return { ...source, corners, blurred, preview: first?.preview };
         } catch (error) {
           photo.close();
           throw error;
@@ -75,8 +85,7 @@ export function createScanEngine(device: ImagingDevice): ScanEngine {
     preview: (files, recipe, longSide, signal) =>
       forScreen(async ({ open, breathe }) => {
         const page = await pageOf(await open(files, recipe.sourceUri), recipe, breathe);
-        const size = withinLongSide(page.outline.size, longSide);
-        return renderPage(device, page, { size, jpeg: SCREEN_JPEG, oneBit: false }, breathe);
+        return previewOf(page, longSide, breathe);
       }, signal),
 
     finish: (files, recipe, quality, signal) =>
