@@ -287,3 +287,15 @@ test.describe("with a finger", () => {
     await expect(text(page, "1 selected")).toBeVisible();
   });
 });
+
+test("what is typed stays while the list behind the sheet arrives", async ({ page }) => {
+  let open = () => {};
+  const opened = new Promise<void>((resolve) => (open = resolve));
+  await page.context().route("**/wa-sqlite*.wasm", (route) => opened.then(() => route.continue()));
+  await page.goto("/tasks");
+  await button(page, "New task").click();
+  await field(page, "Title").fill("Renew the insurance");
+  open();
+  await expect(page.getByText("No tasks yet")).toBeAttached();
+  await expect(field(page, "Title")).toHaveValue("Renew the insurance");
+});

@@ -22,7 +22,7 @@ type Props = PropsWithChildren<{
   /** Stays at the bottom, above the keyboard: the main button. */
   footer?: ReactNode;
   floating?: ReactNode;
-  /** False when the child scrolls by itself, as `List` does, or fills the page. */
+  /** False when the child scrolls by itself, as `List` does, or fills the page. Changing it remounts the children. */
   scroll?: boolean;
 }>;
 

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { ScrollView } from "react-native";
 
 import { AddButton, Button, IconButton } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
@@ -18,6 +19,7 @@ import { useCore } from "../../hooks/useCore";
 import { longDayLabel } from "../../services/dateLabels";
 import { summaryLabel } from "../../services/tasks/labels";
 import { isFiltered, readSectionIds } from "../../services/tasks/sections";
+import { END_CLEARANCE } from "../../theme/metrics";
 
 export function TasksScreen() {
   const core = useCore();
@@ -87,7 +89,7 @@ export function TasksScreen() {
       title="Tasks"
       subtitle={selection.ids ? `${selection.ids.size.toLocaleString()} selected` : summaryLabel(query.data?.counts)}
       actions={actions}
-      scroll={isEmpty}
+      scroll={false}
       toolbar={
         <>
           {searching && (
@@ -108,7 +110,9 @@ export function TasksScreen() {
       <Loaded query={query}>
         {(read) =>
           isEmpty ? (
-            empty
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: END_CLEARANCE }}>
+              {empty}
+            </ScrollView>
           ) : (
             <SectionedTasks
               sections={read.sections}
