@@ -2,12 +2,8 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { hide } from "expo-splash-screen";
 
 import { App } from "../../App";
+import { find, PATIENT, press } from "../test/phone/drive";
 import { system } from "../test/phone/notifications";
-
-const PATIENT = { timeout: 60_000 };
-
-const find = (role, name) => screen.findByRole(role, { name }, PATIENT);
-const press = async (role, name) => fireEvent.press(await find(role, name));
 
 jest.mock("expo-splash-screen", () => ({ hide: jest.fn() }));
 

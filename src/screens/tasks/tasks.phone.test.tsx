@@ -1,12 +1,9 @@
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 
 import { App } from "../../../App";
+import { PATIENT, press } from "../../test/phone/drive";
 import { system } from "../../test/phone/notifications";
 
-const PATIENT = { timeout: 60_000 };
-
-const find = (role, name) => screen.findByRole(role, { name }, PATIENT);
-const press = async (role, name) => fireEvent.press(await find(role, name));
 const scheduledTitles = () => [...system.scheduled.values()].map(({ content }) => content.title);
 const expectScheduled = (titles) => waitFor(() => expect(scheduledTitles()).toEqual(titles), PATIENT);
 
