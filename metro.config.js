@@ -2,6 +2,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
 
+// Metro's cache is shared between checkouts, and Expo writes absolute paths into DOM components.
+config.cacheVersion = __dirname;
+
 // expo-sqlite's browser build is WebAssembly.
 config.resolver.assetExts.push("wasm");
 

@@ -27,6 +27,8 @@ type Props = PropsWithChildren<{
 }>;
 
 const FOOTER_CLEARANCE = 96;
+// The header does not scroll, so with large text it must leave room for the page.
+const HEADER_SCALE = 1.4;
 // Not `enabled={false}`, which keeps the last padding if the footer goes while the keyboard is up.
 const NEVER_LIFTED = -10_000;
 
@@ -51,19 +53,23 @@ export function Page({ title, eyebrow, subtitle, actions, toolbar, footer, float
               <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} style={styles.back} />
             )}
             <View style={styles.fill}>
-              {eyebrow && <Text variant="eyebrow">{eyebrow}</Text>}
+              {eyebrow && (
+                <Text variant="eyebrow" maxFontSizeMultiplier={HEADER_SCALE}>
+                  {eyebrow}
+                </Text>
+              )}
               <Text
                 role="heading"
                 aria-level={1}
                 variant="title"
                 numberOfLines={2}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={HEADER_SCALE}
                 style={!isTab && styles.innerTitle}
               >
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="small" tone="muted">
+                <Text variant="small" tone="muted" maxFontSizeMultiplier={HEADER_SCALE}>
                   {subtitle}
                 </Text>
               ) : null}
