@@ -114,6 +114,7 @@ export function ScannerScreen({ navigation, route: { params = {} } }: ScreenProp
                 role="radio"
                 label={label}
                 selected={docType === (draft?.docType ?? params.docType ?? "document")}
+                disabled={!draft}
                 onPress={() => draft && changeDetails(core, draft.id, { docType })}
               />
             ))}

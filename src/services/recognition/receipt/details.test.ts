@@ -120,7 +120,8 @@ test.each([
   ["*** RECEIPT *** | 0042 | CORNER BOOKS #118", "CORNER BOOKS"],
   ["TAX INVOICE | ORCHID TRADING | SDN BHD (12345-X)", "ORCHID TRADING SDN BHD"],
   ["Frn Cofe? | 1 High Street", null],
-  ["12 Quay Road | Tel 0123", null]
+  ["12 Quay Road | Tel 0123", null],
+  ["Lindenweg 12 | 12345 Neustadt | Unsere Angebote | Summe  4,00", null]
 ])("the shop of %s is %s", (text, merchant) => expect(read(text).merchant).toBe(merchant));
 
 test("a file name is offered only when two details are known", () => {
